@@ -399,9 +399,9 @@ paths:
       operationId: verifyPurchase
       tags: [subscription]
       description: >-
-        Verifies a new or restored purchase with its store, binds it to this account and seats the user's own
-        profile; idempotent. Codes: `ownProfileRequired`, `purchaseInvalid`, `purchasePending`,
-        `purchaseExpired`, `purchaseOwnedByAnotherAccount`, `alreadyOnPlan`, `providerUnavailable`.
+        Verifies a new or restored purchase with its store, binds it to this account and seats the user as
+        organiser; idempotent. Codes: `purchaseInvalid`, `purchasePending`, `purchaseInactive`,
+        `purchaseOwnedByAnotherAccount`, `alreadyOnPlan`, `providerUnavailable`.
       requestBody:
         required: true
         content:
@@ -457,6 +457,8 @@ paths:
       description: >-
         Google Play real-time developer notifications, pushed by Pub/Sub. Only a cue to re-read the purchase.
       security: []
+      parameters:
+        - { name: token, in: query, description: A shared secret., schema: { type: string } }
       requestBody:
         required: true
         content:
@@ -472,7 +474,8 @@ paths:
       tags: [firms]
       description: >-
         Searches the FCA register, its warnings and Companies House by name, reference number or company
-        number. A failed source shows in `sources`. It is a POST so that the text stays out of URLs.
+        number. A failed source shows in `sources`. It is a POST so that the text stays out of URLs. Codes:
+        `invalidQuery`.
       requestBody:
         required: true
         content:
@@ -483,7 +486,7 @@ paths:
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/FirmSearch' }
+              schema: { $ref: '#/components/schemas/FirmSearchResult' }
         default: { $ref: '#/components/responses/Problem' }
 
   /firms/check:
@@ -492,7 +495,7 @@ paths:
       tags: [firms]
       description: >-
         Checks a firm and the contact details that the user was given. A failed source gives the verdict
-        `unknown`, not an error. Codes: `invalidDomain`, `invalidEmail`, `invalidPhone`.
+        `unknown`, not an error. Codes: `invalidWebsite`, `invalidEmail`, `invalidPhone`.
       requestBody:
         required: true
         content:
@@ -503,7 +506,7 @@ paths:
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/FirmCheck' }
+              schema: { $ref: '#/components/schemas/FirmCheckResult' }
         default: { $ref: '#/components/responses/Problem' }
 
   /domains/check:
@@ -512,7 +515,7 @@ paths:
       tags: [firms]
       description: >-
         Checks a domain against the warning list and its registration. The domain itself is never contacted.
-        Codes: `invalidDomain`.
+        Codes: `invalidWebsite`.
       requestBody:
         required: true
         content:
@@ -523,22 +526,20 @@ paths:
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/FirmCheck' }
+              schema: { $ref: '#/components/schemas/FirmCheckResult' }
         default: { $ref: '#/components/responses/Problem' }
 
-  /warnings:
+  /firm-warnings:
     get:
-      operationId: listWarnings
+      operationId: listFirmWarnings
       tags: [firms]
       description: Recent FCA warnings, newest first.
-      parameters:
-        - { name: offset, in: query, schema: { type: integer, minimum: 0, maximum: 100000 } }
       responses:
         '200':
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/WarningPage' }
+              schema: { $ref: '#/components/schemas/FirmWarningList' }
         default: { $ref: '#/components/responses/Problem' }
 
   /household:
@@ -769,9 +770,10 @@ components:
         - alreadyOnPlan
         - purchaseInvalid
         - purchasePending
-        - purchaseExpired
+        - purchaseInactive
         - purchaseOwnedByAnotherAccount
-        - invalidDomain
+        - invalidQuery
+        - invalidWebsite
         - invalidPhone
         - inviteNotFound
         - inviteUsed
@@ -1069,7 +1071,7 @@ components:
     # Subscriptions
     Store:
       type: string
-      enum: [apple, google]
+      enum: [appStore, googlePlay]
     SubscriptionTier:
       type: string
       enum: [single, household, extended]
@@ -1095,7 +1097,7 @@ components:
           description: Apple's signed transaction (JWS), or Google's purchase token.
     Subscription:
       type: object
-      description: The plan on which the user's own profile has a seat.
+      description: The plan on which the user has a seat, expired or not.
       required: [id, role, tier, period, status, periodEnd, seatCount, seats]
       properties:
         id: { type: string, format: uuid }
@@ -1114,19 +1116,27 @@ components:
     Billing:
       type: object
       description: Shown to the organiser only.
-      required: [store, productId, autoRenews, isSandbox]
+      required: [store, isAutoRenewing, isSandbox, hasPaymentProblem, isRenewalUnconfirmed]
       properties:
         store: { $ref: '#/components/schemas/Store' }
-        productId: { type: string }
-        autoRenews: { type: boolean }
+        isAutoRenewing: { type: boolean }
         isSandbox: { type: boolean }
+        hasPaymentProblem: { type: boolean }
+        isRenewalUnconfirmed:
+          type: boolean
+          description: The store cannot be reached, and the plan holds for three days.
+        renewalTier: { $ref: '#/components/schemas/SubscriptionTier' }
+        renewalPeriod: { $ref: '#/components/schemas/SubscriptionPeriod' }
     Seat:
       type: object
-      required: [profileId, displayName, role, joinedAt, isWithinLimit]
+      description: >-
+        `profileId` and `displayName` are absent for an organiser who has not registered their own profile.
+      required: [role, isOwn, joinedAt, isWithinLimit]
       properties:
         profileId: { type: string, format: uuid }
         displayName: { type: string }
         role: { $ref: '#/components/schemas/SeatRole' }
+        isOwn: { type: boolean }
         joinedAt: { type: string, format: date-time }
         isWithinLimit: { type: boolean }
     AppleNotification:
@@ -1146,24 +1156,22 @@ components:
         data: { type: string, format: byte }
 
     # Firm and domain checks
-    Verdict:
+    FirmVerdict:
       type: string
       enum: [risk, ok, unknown]
-    CheckSource:
+    FirmSourceName:
       type: string
-      enum: [fcaWarnings, fcaRegister, companiesHouse, domainRegistry]
-    SourceOutcome:
+      enum: [warningList, fcaRegister, companiesHouse, domainRegistry]
+    FirmSourceStatus:
       type: string
-      description: >-
-        `unavailable` is a timeout or error, which a retry could fix. `unsupported` is a source that is not
-        configured or cannot answer for this input. `skipped` is one that was not asked.
-      enum: [found, noMatch, unavailable, unsupported, skipped]
-    SourceResult:
+      enum: [found, noMatch, timeout, failed, notConfigured, notCovered, skipped]
+    FirmSourceResult:
       type: object
-      required: [source, outcome]
+      required: [source, status]
       properties:
-        source: { $ref: '#/components/schemas/CheckSource' }
-        outcome: { $ref: '#/components/schemas/SourceOutcome' }
+        source: { $ref: '#/components/schemas/FirmSourceName' }
+        status: { $ref: '#/components/schemas/FirmSourceStatus' }
+        domain: { type: string }
         checkedAt: { type: string, format: date-time }
         url:
           type: string
@@ -1173,26 +1181,30 @@ components:
       additionalProperties: false
       required: [query]
       properties:
-        query: { type: string, minLength: 1, maxLength: 200 }
-    FirmSearch:
+        query: { type: string, minLength: 2, maxLength: 160 }
+    FirmSearchResult:
       type: object
-      required: [candidates, sources]
+      required: [candidates, sources, isTruncated]
       properties:
         candidates: { type: array, items: { $ref: '#/components/schemas/FirmCandidate' } }
-        sources: { type: array, items: { $ref: '#/components/schemas/SourceResult' } }
+        sources: { type: array, items: { $ref: '#/components/schemas/FirmSourceResult' } }
+        isTruncated: { type: boolean }
+    FirmStanding:
+      type: string
+      enum: [current, limited, ended, unclear, warned, clone]
     FirmCandidate:
       type: object
-      required: [source, name, isClone]
+      required: [source, name, standing, status]
       properties:
-        source: { $ref: '#/components/schemas/CheckSource' }
+        source: { $ref: '#/components/schemas/FirmSourceName' }
         name: { type: string }
-        referenceNumber: { type: string }
-        companyNumber: { type: string }
+        standing: { $ref: '#/components/schemas/FirmStanding' }
         status:
           type: string
           description: In the source's own words.
+        referenceNumber: { type: string }
+        companyNumber: { type: string }
         location: { type: string }
-        isClone: { type: boolean }
     FirmCheckRequest:
       type: object
       description: >-
@@ -1204,134 +1216,101 @@ components:
         name: { type: string, minLength: 1, maxLength: 500 }
         referenceNumber: { type: string, pattern: '^[0-9]{6,7}$' }
         companyNumber: { type: string, pattern: '^[A-Z0-9]{8}$' }
-        website: { type: string, minLength: 1, maxLength: 2000 }
-        email: { type: string, minLength: 1, maxLength: 320 }
-        phone: { type: string, minLength: 1, maxLength: 40 }
+        website: { type: string, maxLength: 2048 }
+        email: { type: string, maxLength: 320 }
+        phone: { type: string, maxLength: 40 }
     DomainCheckRequest:
       type: object
       additionalProperties: false
       required: [domain]
       properties:
-        domain: { type: string, minLength: 1, maxLength: 2000 }
-    FirmCheck:
+        domain: { type: string, minLength: 1, maxLength: 2048 }
+    FirmCheckResult:
       type: object
       description: The result of a firm or domain check.
-      required: [verdict, findings, sources, canRetry, checkedAt, warnings, cloneWarnings]
+      required: [verdict, isRetryable, findings, sources, warnings]
       properties:
-        verdict: { $ref: '#/components/schemas/Verdict' }
+        verdict: { $ref: '#/components/schemas/FirmVerdict' }
+        isRetryable: { type: boolean }
+        name: { type: string }
         findings:
           type: array
-          items: { $ref: '#/components/schemas/Finding' }
+          items: { $ref: '#/components/schemas/FirmFinding' }
           description: Worst first.
-        sources: { type: array, items: { $ref: '#/components/schemas/SourceResult' } }
-        canRetry: { type: boolean }
-        checkedAt: { type: string, format: date-time }
-        warnings:
-          type: array
-          items: { $ref: '#/components/schemas/Warning' }
-          description: Warnings that match what the user gave.
-        cloneWarnings:
-          type: array
-          items: { $ref: '#/components/schemas/Warning' }
-          description: Warnings about copies of the chosen genuine firm.
-        firm: { $ref: '#/components/schemas/RegisteredFirm' }
-        company: { $ref: '#/components/schemas/RegisteredCompany' }
-        domain: { $ref: '#/components/schemas/RegisteredDomain' }
-    FindingSeverity:
+        sources: { type: array, items: { $ref: '#/components/schemas/FirmSourceResult' } }
+        registeredFirm: { $ref: '#/components/schemas/RegisteredFirm' }
+        warnings: { type: array, items: { $ref: '#/components/schemas/FirmWarning' } }
+    FirmFindingSeverity:
       type: string
-      description: >-
-        `danger` is shown as "Don't pay", whatever the verdict.
-      enum: [danger, caution, neutral, reassuring]
-    FindingCode:
+      enum: [danger, caution, neutral, positive]
+    FirmFindingCode:
       type: string
       enum:
-        - onWarningList
-        - cloneWarning
-        - hasClones
-        - notOnWarningList
-        - authorised
+        - warningListMatch
+        - warningNameSimilar
+        - cloneWarningExists
+        - firmAuthorised
+        - authorisationLimited
         - authorisationEnded
         - authorisationUnclear
-        - appointedRepresentative
-        - registerCaution
-        - inAdministration
-        - notOnRegister
+        - firmUnderCaution
+        - firmNotOnRegister
+        - firmNotSelected
         - companyActive
         - companyClosed
         - companyInsolvent
         - companyStrikeOffProposed
+        - companyStatusUnclear
         - companyNotFound
-        - websiteMatches
-        - websiteDiffers
-        - emailMatches
-        - emailDiffers
-        - phoneMatches
-        - phoneDiffers
-        - noContactGiven
-        - noContactOnRegister
+        - websiteMatch
+        - websiteMismatch
+        - emailMatch
+        - emailMismatch
+        - phoneMatch
+        - phoneMismatch
+        - contactNotGiven
+        - contactNotComparable
         - domainNew
+        - domainRecent
         - domainEstablished
         - domainNotRegistered
+        - domainSharedHost
         - domainAgeUnknown
-        - sharedHost
-        - sourceUnavailable
-    Finding:
+    FirmFinding:
       type: object
       required: [code, severity, source]
       properties:
-        code: { $ref: '#/components/schemas/FindingCode' }
-        severity: { $ref: '#/components/schemas/FindingSeverity' }
-        source: { $ref: '#/components/schemas/CheckSource' }
+        code: { $ref: '#/components/schemas/FirmFindingCode' }
+        severity: { $ref: '#/components/schemas/FirmFindingSeverity' }
+        source: { $ref: '#/components/schemas/FirmSourceName' }
+        subject: { type: string }
+        date: { type: string, format: date }
+        ageDays: { type: integer }
     RegisteredFirm:
       type: object
-      required: [referenceNumber, name, status, notices, tradingNames]
+      required: [referenceNumber, name, status, notices, websites, phones]
       properties:
         referenceNumber: { type: string }
         name: { type: string }
         status: { type: string }
-        subStatus: { type: string }
-        statusDate: { type: string, format: date }
         notices: { type: array, items: { type: string } }
-        tradingNames: { type: array, items: { type: string } }
-        address: { type: string }
-        phone: { type: string }
-        website: { type: string }
-    RegisteredCompany:
+        websites: { type: array, items: { type: string } }
+        phones: { type: array, items: { type: string } }
+    FirmWarning:
       type: object
-      required: [companyNumber, name]
+      required: [name, isClone, websites, url]
       properties:
-        companyNumber: { type: string }
-        name: { type: string }
-        status: { type: string }
-        statusDetail: { type: string }
-        createdOn: { type: string, format: date }
-        closedOn: { type: string, format: date }
-        address: { type: string }
-    RegisteredDomain:
-      type: object
-      required: [name]
-      properties:
-        name:
-          type: string
-          description: The registrable domain.
-        registeredAt: { type: string, format: date-time }
-    Warning:
-      type: object
-      required: [id, name, isClone, websites]
-      properties:
-        id: { type: string }
         name: { type: string }
         isClone: { type: boolean }
         websites: { type: array, items: { type: string } }
         publishedAt: { type: string, format: date-time }
         url: { type: string }
-    WarningPage:
+    FirmWarningList:
       type: object
       required: [warnings]
       properties:
-        warnings: { type: array, items: { $ref: '#/components/schemas/Warning' } }
-        nextOffset: { type: integer }
-        updatedAt:
+        warnings: { type: array, items: { $ref: '#/components/schemas/FirmWarning' } }
+        checkedAt:
           type: string
           format: date-time
           description: The last successful read of the feed.
