@@ -31,7 +31,7 @@ export interface StandInBilling extends Billing {
  * Returns an in-memory store with one store account, which takes no payment.
  * Only the fake store in server/test/fake accepts its tokens.
  */
-export function createStandInBilling(store: StoreName = 'app_store'): StandInBilling {
+export function createStandInBilling(store: StoreName = 'appStore'): StandInBilling {
   const subscriptionId = uuid.v4();
   const listeners = new Set<() => void>();
   let nextOutcome: StandInPurchaseOutcome = 'purchased';

@@ -1,4 +1,4 @@
-export type StoreName = 'app_store' | 'google_play';
+export type StoreName = 'appStore' | 'googlePlay';
 
 export interface StoreProduct {
   id: string;

@@ -106,7 +106,7 @@ export function createExpoBilling(): Billing {
   const isAppStore = Platform.OS === 'ios';
 
   return {
-    store: isAppStore ? 'app_store' : 'google_play',
+    store: isAppStore ? 'appStore' : 'googlePlay',
 
     async getProducts(productIds) {
       await iap.initConnection();
