@@ -1,0 +1,120 @@
+package firm
+
+import (
+	"errors"
+	"net/mail"
+	"regexp"
+	"slices"
+	"strings"
+)
+
+var (
+	errInvalidEmail = errors.New("email is not a single mailbox address")
+	errInvalidPhone = errors.New("phone is not a number of 9 to 15 digits")
+)
+
+var (
+	phonePattern          = regexp.MustCompile(`^\+?[\d\s\p{Zs}\p{Pd}().]+$`)
+	phoneExtensionPattern = regexp.MustCompile(`(?i)(extension|ext\.?|x)\s*\d+$`)
+	nonDigitPattern       = regexp.MustCompile(`\D`)
+)
+
+type emailAddress struct {
+	address string
+	site    site
+}
+
+// contact holds the normalised details that a user was given. Each is optional.
+type contact struct {
+	website *site
+	email   *emailAddress
+	phone   string
+}
+
+// parseContact ignores blank arguments. It returns errInvalidWebsite, errInvalidEmail or errInvalidPhone.
+func parseContact(website, email, phone string) (contact, error) {
+	var result contact
+	if trimPastedText(website) != "" {
+		parsed, err := parseSite(website)
+		if err != nil {
+			return contact{}, err
+		}
+		result.website = &parsed
+	}
+	if trimPastedText(email) != "" {
+		parsed, err := parseEmail(email)
+		if err != nil {
+			return contact{}, err
+		}
+		result.email = &parsed
+	}
+	if trimPastedText(phone) != "" {
+		parsed, err := parsePhone(phone)
+		if err != nil {
+			return contact{}, err
+		}
+		result.phone = parsed
+	}
+	return result, nil
+}
+
+// listSites returns the website and the email's domain, once each.
+func (c contact) listSites() []site {
+	var sites []site
+	if c.website != nil {
+		sites = append(sites, *c.website)
+	}
+	if c.email != nil {
+		sites = append(sites, c.email.site)
+	}
+	return slices.CompactFunc(sites, func(a, b site) bool { return a.key == b.key })
+}
+
+// parseEmail accepts a bare address, a mailto: link or "Name <address>".
+// A display name is discarded, because the sender can set it to any address.
+func parseEmail(text string) (emailAddress, error) {
+	mailbox := strings.ToLower(linkReplacer.Replace(trimPastedText(text)))
+	if strings.Count(mailbox, "<") == 1 {
+		_, mailbox, _ = strings.Cut(mailbox, "<")
+	}
+	parsed, err := mail.ParseAddress(strings.TrimRight(strings.TrimPrefix(mailbox, "mailto:"), ".,;>"))
+	if err != nil {
+		return emailAddress{}, errInvalidEmail
+	}
+	localPart, domain, _ := strings.Cut(parsed.Address, "@")
+	if strings.ContainsAny(domain, "@/?#") {
+		return emailAddress{}, errInvalidEmail
+	}
+	domainSite, err := parseSite(domain)
+	if err != nil {
+		return emailAddress{}, errInvalidEmail
+	}
+	return emailAddress{address: localPart + "@" + domainSite.host, site: domainSite}, nil
+}
+
+// parsePhone returns the number in E.164 form. A number without a country code is read as UK.
+func parsePhone(text string) (string, error) {
+	number := strings.TrimPrefix(strings.ToLower(trimPastedText(text)), "tel:")
+	number = strings.TrimSpace(phoneExtensionPattern.ReplaceAllString(number, ""))
+	if !phonePattern.MatchString(number) {
+		return "", errInvalidPhone
+	}
+
+	const maxNationalDigitCount = 10
+	digits := nonDigitPattern.ReplaceAllString(number, "")
+	switch {
+	case strings.HasPrefix(number, "+"):
+	case strings.HasPrefix(digits, "00"):
+		digits = digits[2:]
+	case strings.HasPrefix(digits, "0") || len(digits) <= maxNationalDigitCount:
+		digits = "44" + digits
+	}
+	// "+44 (0)113" and "+440113" keep the trunk prefix, which E.164 omits.
+	if nationalNumber, isUK := strings.CutPrefix(digits, "44"); isUK {
+		digits = "44" + strings.TrimLeft(nationalNumber, "0")
+	}
+	if len(digits) < 9 || len(digits) > 15 {
+		return "", errInvalidPhone
+	}
+	return "+" + digits, nil
+}
