@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme/ThemeProvider';
+import { getToneColors, type Tone } from '../theme/themes';
+import { radius, spacing } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { TextLink, type TextLinkProps } from './TextLink';
+import { useAnnouncement } from './useAnnouncement';
+
+const TONE_ICONS: Record<Tone, IconName> = {
+  primary: 'information-circle-outline',
+  success: 'checkmark-circle',
+  warning: 'alert-circle',
+  danger: 'warning',
+  neutral: 'information-circle-outline',
+};
+
+interface BannerProps {
+  /** A `danger` banner is announced when it appears. */
+  tone?: Tone;
+  icon?: IconName;
+  title?: string;
+  message?: string;
+  action?: Pick<TextLinkProps, 'label' | 'onPress' | 'arrow'>;
+}
+
+export function Banner({ tone = 'primary', icon, title, message, action }: BannerProps) {
+  const { tint } = getToneColors(useTheme(), tone);
+  const isAlert = tone === 'danger';
+  useAnnouncement(...(isAlert ? [title, message] : []));
+  return (
+    <View style={[styles.banner, { backgroundColor: tint }]}>
+      <Icon name={icon ?? TONE_ICONS[tone]} color={tone} />
+      <View style={styles.content}>
+        <View accessible role={isAlert ? 'alert' : undefined} style={styles.text}>
+          {title ? (
+            <Text variant="rowTitle" color={tone}>
+              {title}
+            </Text>
+          ) : null}
+          {message ? <Text style={styles.message}>{message}</Text> : null}
+        </View>
+        {action && (
+          <View style={styles.action}>
+            <TextLink {...action} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    gap: spacing.sm + 2,
+    padding: spacing.md + 2,
+    borderRadius: radius.card,
+  },
+  content: { flex: 1 },
+  text: { gap: 2 },
+  message: { fontSize: 15, lineHeight: 22 },
+  action: { alignItems: 'flex-start', marginBottom: -spacing.md },
+});
