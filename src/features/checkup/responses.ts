@@ -1,0 +1,131 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+import type { Area, SocialApp } from '../../content/checkup/areas';
+import type { GuideId } from '../../content/checkup/guides/guides';
+import {
+  type Choice,
+  QUESTION_IDS,
+  QUESTIONS,
+  type QuestionId,
+} from '../../content/checkup/questions';
+import type { PromptId, PromptStatus, Responses } from './types';
+
+export const ANSWER_MAX_AGE_DAYS = 180;
+
+export const EMPTY_RESPONSES: Responses = { answers: {}, socialApps: null, completions: {} };
+
+function isCurrent(timestamp: string | undefined, now: Date): boolean {
+  return (
+    timestamp !== undefined &&
+    differenceInCalendarDays(now, parseISO(timestamp)) <= ANSWER_MAX_AGE_DAYS
+  );
+}
+
+function omitKeys<Key extends string, Value>(
+  record: Partial<Record<Key, Value>>,
+  keys: Key[],
+): Partial<Record<Key, Value>> {
+  const remainder = { ...record };
+  keys.forEach((key) => delete remainder[key]);
+  return remainder;
+}
+
+/** Returns the questions of `area`. Someone who uses no social app is asked none in that area. */
+export function listQuestionIds(area: Area, responses: Responses): QuestionId[] {
+  if (area === 'social' && responses.socialApps?.apps.length === 0) {
+    return [];
+  }
+  return QUESTION_IDS.filter((questionId) => QUESTIONS[questionId].area === area);
+}
+
+export function listPromptIds(area: Area, responses: Responses): PromptId[] {
+  const questionIds = listQuestionIds(area, responses);
+  return area === 'social' ? ['socialApps', ...questionIds] : questionIds;
+}
+
+/** Returns the guides that together turn the answer to `questionId` into "yes". */
+export function listFixGuideIds(questionId: QuestionId, responses: Responses): GuideId[] {
+  const { fix } = QUESTIONS[questionId];
+  return fix === 'socialAppGuides' ? (responses.socialApps?.apps ?? []) : [fix];
+}
+
+export function isGuideDone(guideId: GuideId, responses: Responses, now: Date): boolean {
+  return isCurrent(responses.completions[guideId], now);
+}
+
+/**
+ * Returns the choice that counts for `questionId` at `now`, or null if it is missing or stale.
+ * Completed guides override the stored answer without replacing it, so undoing one restores it.
+ */
+export function getEffectiveChoice(
+  questionId: QuestionId,
+  responses: Responses,
+  now: Date,
+): Choice | null {
+  const guideIds = listFixGuideIds(questionId, responses);
+  const doneCount = guideIds.filter((guideId) => isGuideDone(guideId, responses, now)).length;
+  if (doneCount > 0 && doneCount === guideIds.length) {
+    return 'yes';
+  }
+  const answer = responses.answers[questionId];
+  if (!answer || !isCurrent(answer.answeredAt, now)) {
+    return null;
+  }
+  return doneCount > 0 && needsFix(answer.choice) ? 'partly' : answer.choice;
+}
+
+export function needsFix(choice: Choice | null): boolean {
+  return choice === 'partly' || choice === 'no' || choice === 'unsure';
+}
+
+export function getPromptStatus(promptId: PromptId, responses: Responses, now: Date): PromptStatus {
+  if (promptId === 'socialApps') {
+    if (!responses.socialApps) {
+      return 'unanswered';
+    }
+    return isCurrent(responses.socialApps.answeredAt, now) ? 'current' : 'stale';
+  }
+  if (getEffectiveChoice(promptId, responses, now) !== null) {
+    return 'current';
+  }
+  return responses.answers[promptId] ? 'stale' : 'unanswered';
+}
+
+/**
+ * Records `choice`, which supersedes the question's completed guides.
+ * Confirming "partly" keeps them, because they record which social apps are done.
+ */
+export function applyAnswer(
+  responses: Responses,
+  questionId: QuestionId,
+  choice: Choice,
+  now: Date,
+): Responses {
+  const isConfirmingPartly =
+    choice === 'partly' && getEffectiveChoice(questionId, responses, now) === 'partly';
+  const supersededGuideIds = isConfirmingPartly ? [] : listFixGuideIds(questionId, responses);
+  return {
+    ...responses,
+    answers: { ...responses.answers, [questionId]: { choice, answeredAt: now.toISOString() } },
+    completions: omitKeys(responses.completions, supersededGuideIds),
+  };
+}
+
+/** Records `apps`. The privacy answer did not cover a newly added app, so it is asked again. */
+export function applySocialApps(responses: Responses, apps: SocialApp[], now: Date): Responses {
+  const previousApps = responses.socialApps?.apps ?? [];
+  const hasNewApp = apps.some((app) => !previousApps.includes(app));
+  return {
+    ...responses,
+    socialApps: { apps, answeredAt: now.toISOString() },
+    answers: omitKeys(responses.answers, hasNewApp ? ['socialPrivacy'] : []),
+  };
+}
+
+export function applyCompletion(responses: Responses, guideId: GuideId, now: Date): Responses {
+  return { ...responses, completions: { ...responses.completions, [guideId]: now.toISOString() } };
+}
+
+export function removeCompletion(responses: Responses, guideId: GuideId): Responses {
+  return { ...responses, completions: omitKeys(responses.completions, [guideId]) };
+}
