@@ -43,12 +43,14 @@ function listAlertActions(alerts: BreachAlert[]): AlertAction[] {
 }
 
 function listGuideActions(result: AreaResult, responses: Responses, now: Date): GuideAction[] {
-  // An unfinished area has 0 points, so its fixes would outrank a leaked password.
-  if (result.level === 'unknown' && result.pendingPromptIds.length > 0) {
+  const isFinished = result.pendingPromptIds.length === 0;
+  // An unknown area has 0 points, so its fixes would outrank a leaked password.
+  if (!isFinished && result.level === 'unknown') {
     return [];
   }
   const automaticGuideIds = result.signals.flatMap((signal) => SIGNAL_GUIDE_IDS[signal] ?? []);
-  const answerGuideIds = listQuestionIds(result.area, responses)
+  // Fixing one answer cannot raise an area whose other answers are missing.
+  const answerGuideIds = (isFinished ? listQuestionIds(result.area, responses) : [])
     .filter((questionId) => needsFix(getEffectiveChoice(questionId, responses, now)))
     .flatMap((questionId) => listFixGuideIds(questionId, responses))
     .filter((guideId) => !isGuideDone(guideId, responses, now))
