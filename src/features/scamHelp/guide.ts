@@ -1,0 +1,40 @@
+import { CONTACTS, type Contact, type ContactId } from '../../content/scamHelp/contacts';
+import { GUIDE_STEPS, type GuideStep, type Situation } from '../../content/scamHelp/guideSteps';
+import type { Region } from '../../content/scamHelp/regions';
+
+/** While `region` is unknown, the routes of every region show. */
+function servesRegion({ regions }: { regions?: readonly Region[] }, region: Region | null) {
+  return !regions || !region || regions.includes(region);
+}
+
+function fitsSituations(step: GuideStep, situations: readonly Situation[]): boolean {
+  if (!step.situations) {
+    return true;
+  }
+  return situations.length === 0
+    ? step.isDefault === true
+    : step.situations.some((situation) => situations.includes(situation));
+}
+
+export function listGuideSteps(situations: readonly Situation[], region: Region | null) {
+  return GUIDE_STEPS.filter(
+    (step) => fitsSituations(step, situations) && servesRegion(step, region),
+  );
+}
+
+export function listContacts(contactIds: readonly ContactId[], region: Region | null): Contact[] {
+  return contactIds.map((id) => CONTACTS[id]).filter((contact) => servesRegion(contact, region));
+}
+
+/** Adds or removes `situation`. "Only clicked a link" excludes every other situation. */
+export function toggleSituation(
+  situations: readonly Situation[],
+  situation: Situation,
+): Situation[] {
+  if (situations.includes(situation)) {
+    return situations.filter((other) => other !== situation);
+  }
+  return situation === 'clickedOnly'
+    ? [situation]
+    : [...situations.filter((other) => other !== 'clickedOnly'), situation];
+}
