@@ -1,0 +1,3 @@
+import type { Collection } from '../../storage/collection';
+
+export const breachesCollections: Collection[] = [];

@@ -1,0 +1,58 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { unwrapResponse, type ApiClient } from '../../api/client';
+import type { Schemas } from '../../api/types';
+import { useApi } from '../session/hooks';
+import { useCachedQuery } from '../session/useCachedQuery';
+
+export type Overview = Schemas['Overview'];
+
+export const OVERVIEW_QUERY_NAME = 'overview';
+
+export function fetchOverview(api: ApiClient): Promise<Overview> {
+  return unwrapResponse(api.GET('/overview'));
+}
+
+/**
+ * Returns the user's profiles, emails, alerts, plan and Watch status. `data` is undefined without
+ * an account. It is refetched when the app opens, after a mutation and on `refetch`, not on mount.
+ */
+export function useOverview() {
+  return useCachedQuery({
+    name: OVERVIEW_QUERY_NAME,
+    fetchData: fetchOverview,
+    staleTime: Infinity,
+  });
+}
+
+export function useRefreshOverview(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return useCallback(
+    () => queryClient.invalidateQueries({ queryKey: [OVERVIEW_QUERY_NAME] }),
+    [queryClient],
+  );
+}
+
+/** A mutation that stays pending until the overview shows its effect. */
+export function useOverviewMutation<Result, Variables = void>(
+  sendRequest: (api: ApiClient, variables: Variables) => Promise<Result>,
+) {
+  const api = useApi();
+  const refreshOverview = useRefreshOverview();
+  return useMutation({
+    mutationFn: (variables: Variables) => sendRequest(api, variables),
+    onSuccess: refreshOverview,
+    // A refusal often means that the cached overview is out of date.
+    onError: () => void refreshOverview(),
+  });
+}
+
+/** Returns true if the user has a seat, within the limit, on a plan that has not expired. */
+export function hasActivePlan(overview: Overview | undefined): boolean {
+  const subscription = overview?.subscription;
+  return (
+    subscription !== undefined &&
+    subscription.status !== 'expired' &&
+    subscription.seats.some((seat) => seat.isOwn && seat.isWithinLimit)
+  );
+}

@@ -1,0 +1,4 @@
+export type BreachesRoutes = {
+ Alerts: undefined;
+ Alert: { alertId: string };
+};

@@ -1,0 +1,4 @@
+export type CheckupRoutes = {
+ ActionGuide: { guideId: string; profileId?: string };
+ IdentityKit: undefined;
+};

@@ -1,0 +1,3 @@
+export type FirmCheckRoutes = {
+ DomainCheck: { domain: string } | undefined;
+};

@@ -1,0 +1,4 @@
+export type HouseholdRoutes = {
+ Household: undefined;
+ JoinHousehold: { code: string } | undefined;
+};

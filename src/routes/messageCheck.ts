@@ -1,0 +1,3 @@
+export type MessageCheckRoutes = {
+ CheckHistory: undefined;
+};

@@ -1,0 +1,3 @@
+export type PlanRoutes = {
+ Plan: undefined;
+};

@@ -1,0 +1,4 @@
+export type ProfilesRoutes = {
+ Profiles: undefined;
+ Profile: { profileId: string };
+};

@@ -1,0 +1,3 @@
+export type ScamHelpRoutes = {
+ ScamCase: { caseId: string };
+};

@@ -1,0 +1,4 @@
+export type ToolsRoutes = {
+ Backup: undefined;
+ Restore: undefined;
+};

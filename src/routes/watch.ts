@@ -1,0 +1,3 @@
+export type WatchRoutes = {
+ Watch: undefined;
+};

@@ -1,0 +1,3 @@
+export const checkupTab = <></>;
+
+export const checkupScreens = <></>;

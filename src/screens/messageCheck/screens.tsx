@@ -1,0 +1,3 @@
+export const messageCheckTab = <></>;
+
+export const messageCheckScreens = <></>;

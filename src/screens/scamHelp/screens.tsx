@@ -1,0 +1,3 @@
+export const scamHelpTab = <></>;
+
+export const scamHelpScreens = <></>;

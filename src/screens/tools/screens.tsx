@@ -1,0 +1,3 @@
+export const toolsTab = <></>;
+
+export const toolsScreens = <></>;
