@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { usePreferences } from '../features/preferences/preferences';
-import { Stack } from '../routes/navigators';
+import { Stack, type ScreenProps } from '../routes/navigators';
 import { accountScreens } from '../screens/account/screens';
+import { WelcomeScreen } from '../screens/account/WelcomeScreen';
 import { breachesScreens } from '../screens/breaches/screens';
 import { checkupScreens } from '../screens/checkup/screens';
 import { firmCheckScreens } from '../screens/firmCheck/screens';
@@ -15,25 +15,28 @@ import { toolsScreens } from '../screens/tools/screens';
 import { watchScreens } from '../screens/watch/screens';
 import { MainTabs } from './MainTabs';
 
-export function RootNavigator() {
+/** The bottom of the stack: Welcome, until the user passes it or something opens a tab. */
+function RootScreen({ route }: ScreenProps<'Tabs'>) {
   const { hasPassedWelcome } = usePreferences();
-  const [initialRouteName] = useState<'Tabs' | 'Welcome'>(hasPassedWelcome ? 'Tabs' : 'Welcome');
+  return hasPassedWelcome || route.params !== undefined ? <MainTabs /> : <WelcomeScreen />;
+}
 
+export function RootNavigator() {
   return (
-    <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={MainTabs} />
-{accountScreens}
-{settingsScreens}
-{profilesScreens}
-{breachesScreens}
-{watchScreens}
-{planScreens}
-{firmCheckScreens}
-{messageCheckScreens}
-{scamHelpScreens}
-{checkupScreens}
-{toolsScreens}
-{householdScreens}
-</Stack.Navigator>
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={RootScreen} />
+      {accountScreens}
+      {settingsScreens}
+      {profilesScreens}
+      {breachesScreens}
+      {watchScreens}
+      {planScreens}
+      {firmCheckScreens}
+      {messageCheckScreens}
+      {scamHelpScreens}
+      {checkupScreens}
+      {toolsScreens}
+      {householdScreens}
+    </Stack.Navigator>
   );
 }

@@ -12,4 +12,17 @@ import type { Collection } from '../storage/collection';
 import { draftCollection } from '../storage/useDraftForm';
 
 /** Every kind of record that the phone stores. */
-export const collections: Collection[] = [accountCollection, serverCacheCollection, preferencesCollection, draftCollection, ...profilesCollections, ...breachesCollections, ...watchCollections, ...messageCheckCollections, ...scamHelpCollections, ...checkupCollections, ...toolsCollections, ...householdCollections];
+export const collections: Collection[] = [
+  accountCollection,
+  serverCacheCollection,
+  preferencesCollection,
+  draftCollection,
+  ...profilesCollections,
+  ...breachesCollections,
+  ...watchCollections,
+  ...messageCheckCollections,
+  ...scamHelpCollections,
+  ...checkupCollections,
+  ...toolsCollections,
+  ...householdCollections,
+];

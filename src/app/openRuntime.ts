@@ -22,8 +22,8 @@ export async function openRuntime(services: Services): Promise<Runtime> {
   // Offline, a request fails at once and the user chooses to retry. Nothing is queued.
   const queryClient = new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      queries: { networkMode: 'always', retry: false, gcTime: Infinity },
+      mutations: { networkMode: 'always', gcTime: Infinity },
     },
   });
   return { database, session, queryClient };

@@ -15,11 +15,27 @@ import tools from './en/tools.json';
 import watch from './en/watch.json';
 
 /** One i18next namespace for each area of the app. */
-export const englishResources = { account, breaches, checkup, common, errors, firmCheck, home, household, messageCheck, plan, profiles, scamHelp, settings, tools, watch };
+export const englishResources = {
+  account,
+  breaches,
+  checkup,
+  common,
+  errors,
+  firmCheck,
+  home,
+  household,
+  messageCheck,
+  plan,
+  profiles,
+  scamHelp,
+  settings,
+  tools,
+  watch,
+};
 
 declare module 'i18next' {
- interface CustomTypeOptions {
- defaultNS: 'common';
- resources: typeof englishResources;
- }
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof englishResources;
+  }
 }

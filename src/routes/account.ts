@@ -1,5 +1,4 @@
 export type AccountRoutes = {
- Welcome: undefined;
- SignIn: undefined;
- SignInCode: { email: string };
+  SignIn: undefined;
+  SignInCode: { email: string };
 };

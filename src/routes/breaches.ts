@@ -1,4 +1,4 @@
 export type BreachesRoutes = {
- Alerts: undefined;
- Alert: { alertId: string };
+  Alerts: undefined;
+  Alert: { alertId: string };
 };

@@ -1,4 +1,4 @@
 export type CheckupRoutes = {
- ActionGuide: { guideId: string; profileId?: string };
- IdentityKit: undefined;
+  ActionGuide: { guideId: string; profileId?: string };
+  IdentityKit: undefined;
 };

@@ -1,3 +1,3 @@
 export type FirmCheckRoutes = {
- DomainCheck: { domain: string } | undefined;
+  DomainCheck: { domain: string } | undefined;
 };

@@ -1,4 +1,4 @@
 export type HouseholdRoutes = {
- Household: undefined;
- JoinHousehold: { code: string } | undefined;
+  Household: undefined;
+  JoinHousehold: { code: string } | undefined;
 };

@@ -1,3 +1,3 @@
 export type MessageCheckRoutes = {
- CheckHistory: undefined;
+  CheckHistory: undefined;
 };

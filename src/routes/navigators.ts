@@ -1,6 +1,9 @@
 import { createBottomTabNavigator, type BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
-import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import type { AccountRoutes } from './account';
 import type { BreachesRoutes } from './breaches';
 import type { CheckupRoutes } from './checkup';
@@ -22,11 +25,25 @@ export type TabRoutes = {
   Tools: undefined;
 };
 
-export type StackRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AccountRoutes & BreachesRoutes & CheckupRoutes & FirmCheckRoutes & HouseholdRoutes & MessageCheckRoutes & PlanRoutes & ProfilesRoutes & ScamHelpRoutes & SettingsRoutes & ToolsRoutes & WatchRoutes;
+export type StackRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AccountRoutes &
+  BreachesRoutes &
+  CheckupRoutes &
+  FirmCheckRoutes &
+  HouseholdRoutes &
+  MessageCheckRoutes &
+  PlanRoutes &
+  ProfilesRoutes &
+  ScamHelpRoutes &
+  SettingsRoutes &
+  ToolsRoutes &
+  WatchRoutes;
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 
-export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<BottomTabScreenProps<TabRoutes, Name>, ScreenProps<'Tabs'>>;
+export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  ScreenProps<'Tabs'>
+>;
 
 export const Stack = createNativeStackNavigator<StackRoutes>();
 export const Tab = createBottomTabNavigator<TabRoutes>();

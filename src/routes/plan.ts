@@ -1,3 +1,3 @@
 export type PlanRoutes = {
- Plan: undefined;
+  Plan: undefined;
 };

@@ -1,4 +1,4 @@
 export type ProfilesRoutes = {
- Profiles: undefined;
- Profile: { profileId: string };
+  Profiles: undefined;
+  Profile: { profileId: string };
 };

@@ -1,3 +1,3 @@
 export type ScamHelpRoutes = {
- ScamCase: { caseId: string };
+  ScamCase: { caseId: string };
 };

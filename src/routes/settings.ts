@@ -1,4 +1,4 @@
 export type SettingsRoutes = {
- Settings: undefined;
- Privacy: undefined;
+  Settings: undefined;
+  Privacy: undefined;
 };

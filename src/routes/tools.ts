@@ -1,4 +1,4 @@
 export type ToolsRoutes = {
- Backup: undefined;
- Restore: undefined;
+  Backup: undefined;
+  Restore: undefined;
 };

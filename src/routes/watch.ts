@@ -1,3 +1,3 @@
 export type WatchRoutes = {
- Watch: undefined;
+  Watch: undefined;
 };

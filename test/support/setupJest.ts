@@ -14,3 +14,8 @@ setUpTests();
 
 // Screens wait for a real server, on machines that may be busy.
 configure({ asyncUtilTimeout: 20_000 });
+
+// Replies from the real server arrive between a test's steps, where no `act` call can wrap them.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -3,32 +3,35 @@ import { useCallback } from 'react';
 import { unwrapResponse, type ApiClient } from '../../api/client';
 import type { Schemas } from '../../api/types';
 import { useApi } from '../session/hooks';
-import { useCachedQuery } from '../session/useCachedQuery';
+import { useCachedQuery, useCachedQueryOptions, type CachedQuery } from '../session/useCachedQuery';
 
 export type Overview = Schemas['Overview'];
 
-export const OVERVIEW_QUERY_NAME = 'overview';
-
-export function fetchOverview(api: ApiClient): Promise<Overview> {
-  return unwrapResponse(api.GET('/overview'));
-}
+const overviewQuery: CachedQuery<Overview> = {
+  name: 'overview',
+  fetchData: (api) => unwrapResponse(api.GET('/overview')),
+  staleTime: Infinity,
+};
 
 /**
  * Returns the user's profiles, emails, alerts, plan and Watch status. `data` is undefined without
  * an account. It is refetched when the app opens, after a mutation and on `refetch`, not on mount.
  */
 export function useOverview() {
-  return useCachedQuery({
-    name: OVERVIEW_QUERY_NAME,
-    fetchData: fetchOverview,
-    staleTime: Infinity,
-  });
+  return useCachedQuery(overviewQuery);
+}
+
+/** Returns a function that loads the overview of a user who has just signed in. It never rejects. */
+export function useLoadOverview(): (userId: string) => Promise<void> {
+  const queryClient = useQueryClient();
+  const buildOptions = useCachedQueryOptions(overviewQuery);
+  return (userId) => queryClient.prefetchQuery({ ...buildOptions(userId), staleTime: 0 });
 }
 
 export function useRefreshOverview(): () => Promise<void> {
   const queryClient = useQueryClient();
   return useCallback(
-    () => queryClient.invalidateQueries({ queryKey: [OVERVIEW_QUERY_NAME] }),
+    () => queryClient.invalidateQueries({ queryKey: [overviewQuery.name] }),
     [queryClient],
   );
 }

@@ -1,0 +1,69 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { Schemas } from '../../api/types';
+import { SECURE_KEYS } from '../../platform/secureStore';
+import { useServices } from '../../platform/ServicesContext';
+import { useDatabase } from '../../storage/hooks';
+import { useLoadOverview } from '../overview/useOverview';
+import { updatePreferences, usePreferences } from '../preferences/preferences';
+import { ACCOUNT_ID, accountCollection, serverCacheCollection } from './account';
+import { useSession } from './hooks';
+
+/** What happens to the phone's own records when an account leaves it. */
+export type LocalDataChoice = 'keep' | 'erase';
+
+/** Changes which account this phone is signed in to. It sends no credentials itself. */
+export function useAccountSwitch() {
+  const { secureStore } = useServices();
+  const database = useDatabase();
+  const session = useSession();
+  const queryClient = useQueryClient();
+  const loadOverview = useLoadOverview();
+  const { region } = usePreferences();
+
+  /** Returns the address of the previous account, if `userId` is someone else. */
+  function getPreviousEmail(userId: string): string | undefined {
+    const account = database.get(accountCollection, ACCOUNT_ID);
+    return account?.userId === userId ? undefined : account?.email;
+  }
+
+  async function endSession(localData: LocalDataChoice): Promise<void> {
+    await session.deleteToken();
+    await queryClient.cancelQueries();
+    await database.clear(serverCacheCollection);
+
+    const account = database.get(accountCollection, ACCOUNT_ID);
+    if (localData === 'erase') {
+      // Records go before keys, so that an interruption leaves no ciphertext without its key.
+      await database.erase();
+      await Promise.all(SECURE_KEYS.map((key) => secureStore.deleteItem(key)));
+    } else if (account !== undefined) {
+      await database.put(accountCollection, { ...account, isSignedOut: true });
+    }
+    queryClient.removeQueries();
+  }
+
+  /** `localData` applies only if a different account used this phone before. */
+  async function startSession(
+    { token, user }: Schemas['SignIn'],
+    localData: LocalDataChoice,
+  ): Promise<void> {
+    if (getPreviousEmail(user.id) !== undefined) {
+      await endSession(localData);
+      await secureStore.deleteItem('householdKeys');
+    }
+    await database.put(accountCollection, {
+      id: ACCOUNT_ID,
+      userId: user.id,
+      email: user.email,
+      isSignedOut: false,
+    });
+    await session.saveToken(token);
+    await updatePreferences(database, {
+      hasPassedWelcome: true,
+      ...(region === null && user.region !== undefined && { region: user.region }),
+    });
+    await loadOverview(user.id);
+  }
+
+  return { getPreviousEmail, startSession, endSession };
+}

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useAccount, useApi } from '../../features/session/hooks';
+import { requestSignInCode } from '../../features/session/signInRequests';
+import { EmailForm } from './EmailForm';
+
+export function SignInForm() {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  const api = useApi();
+  return (
+    <EmailForm
+      label={t('signIn.emailLabel')}
+      initialEmail={useAccount()?.email}
+      requestCode={(email) => requestSignInCode(api, email)}
+      onCodeSent={(email) => navigation.navigate('SignInCode', { email })}
+    />
+  );
+}

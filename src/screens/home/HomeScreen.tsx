@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { Wordmark } from '../../components/Logo';
+import { Screen } from '../../components/Screen';
+import { useOverview } from '../../features/overview/useOverview';
+import { useIsSignedIn } from '../../features/session/hooks';
+import type { TabScreenProps } from '../../routes/navigators';
+import { PeopleRows } from '../shared/PeopleRows';
+import { ConnectionNotice, UnreadableRecordsNotice } from './HomeNotices';
+import { QuickActions } from './QuickActions';
+
+export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
+  const { t } = useTranslation('home');
+  const { data: overview, refetch } = useOverview();
+  const isSignedIn = useIsSignedIn();
+  const newAlertCount = overview?.alerts.filter((alert) => alert.state === 'new').length;
+
+  return (
+    <Screen
+      title={<Wordmark />}
+      onRefresh={isSignedIn ? refetch : undefined}
+      action={
+        <>
+          <IconButton
+            icon="notifications-outline"
+            label={t('alerts')}
+            badgeCount={newAlertCount}
+            onPress={() => navigation.navigate('Alerts')}
+          />
+          <IconButton
+            icon="settings-outline"
+            label={t('settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+    >
+      <UnreadableRecordsNotice />
+      <ConnectionNotice />
+      <QuickActions />
+      <PeopleRows />
+    </Screen>
+  );
+}

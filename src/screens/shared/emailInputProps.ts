@@ -1,0 +1,9 @@
+import type { TextInputProps } from 'react-native';
+
+export const EMAIL_INPUT_PROPS = {
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  placeholder: 'name@example.com',
+} as const satisfies TextInputProps;
