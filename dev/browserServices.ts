@@ -1,3 +1,4 @@
+import { Dimensions } from 'react-native';
 import { expoClipboard } from '../src/platform/expo/system';
 import type { Services } from '../src/platform/services';
 import { BrowserDocuments } from './standIns/browserDocuments';
@@ -10,6 +11,8 @@ declare global {
     standIns: StandInServices;
     /** Set by browser automation to adjust the stand-ins before the app starts. */
     prepareStandIns?(standIns: StandInServices): void;
+    /** The system text size that the app is told about at the next resize. */
+    fontScale?: number;
   }
 }
 
@@ -35,6 +38,9 @@ export function createBrowserServices(apiPort: string): Services {
   window.addEventListener('online', () => standIns.network.setConnected(true));
   window.addEventListener('offline', () => standIns.network.setConnected(false));
   window.standIns = standIns;
+  Dimensions.addEventListener('change', (dimensions) => {
+    dimensions.window.fontScale = window.fontScale ?? 1;
+  });
 
   if (window.prepareStandIns) {
     window.prepareStandIns(standIns);

@@ -1,0 +1,76 @@
+import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { createApiClient, unwrapResponse, type ApiClient } from '../../src/api/client';
+import type { Schemas } from '../../src/api/types';
+import { DevConsole } from './DevConsole';
+
+const SERVER_BINARY = path.resolve('server/bin/dev');
+const SERVER_FLAGS = [
+  '-address=127.0.0.1:0',
+  '-console-address=127.0.0.1:0',
+  '-temporary-database',
+];
+
+export type TestAccount = Schemas['SignIn'] & {
+  /** A client that sends this account's token. */
+  api: ApiClient;
+};
+
+export function buildServer(): void {
+  execFileSync('go', ['-C', 'server', 'build', '-o', SERVER_BINARY, './dev'], { stdio: 'inherit' });
+}
+
+/** Resolves to the URLs in the dev server's `ready` line. Rejects if its output ends first. */
+function waitUntilReady(child: ChildProcess): Promise<{ apiUrl: string; consoleUrl: string }> {
+  let output = '';
+  child.stderr.on('data', (chunk) => (output += chunk));
+  return new Promise((resolve, reject) => {
+    createInterface(child.stdout).on('line', (line) => {
+      const [, apiUrl, consoleUrl] = /^ready api=(\S+) console=(\S+)/.exec(line) ?? [];
+      if (apiUrl) {
+        resolve({ apiUrl, consoleUrl });
+      }
+    });
+    child.on('close', () => reject(new Error(`dev server exited before it was ready:\n${output}`)));
+  });
+}
+
+/** A dev server process with a database of its own, which is dropped when it stops. */
+export class TestServer {
+  private constructor(
+    private readonly child: ChildProcess,
+    readonly apiUrl: string,
+    readonly console: DevConsole,
+  ) {}
+
+  static async start(): Promise<TestServer> {
+    const child = spawn(SERVER_BINARY, SERVER_FLAGS);
+    const { apiUrl, consoleUrl } = await waitUntilReady(child);
+    return new TestServer(child, apiUrl, new DevConsole(consoleUrl));
+  }
+
+  async stop(): Promise<void> {
+    this.child.kill('SIGTERM');
+    await once(this.child, 'close');
+  }
+
+  /** Signs `email` in through the API, which creates its account. */
+  async signIn(email: string): Promise<TestAccount> {
+    const anonymousApi = this.createClient(null);
+    await unwrapResponse(anonymousApi.POST('/auth/code', { body: { email } }));
+    const code = await this.console.getLatestCode(email);
+    const signIn = await unwrapResponse(
+      anonymousApi.POST('/auth/verify', { body: { email, code } }),
+    );
+    return { ...signIn, api: this.createClient(signIn.token) };
+  }
+
+  private createClient(token: string | null): ApiClient {
+    return createApiClient(
+      { apiUrl: this.apiUrl, fetch: (request, options) => fetch(request, options) },
+      { getToken: () => token, onTokenRefused: () => undefined },
+    );
+  }
+}
