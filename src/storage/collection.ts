@@ -15,6 +15,8 @@ export interface Collection<Value extends StoredRecord = StoredRecord> {
   migrations?: Record<number, (record: unknown) => unknown>;
   /** True for caches and device state, which backups and exports leave out. */
   isDeviceOnly?: boolean;
+  /** True if the records hold secrets or ciphertext, which the readable export leaves out. */
+  isSecret?: boolean;
 }
 
 export function defineCollection<Value extends StoredRecord>(

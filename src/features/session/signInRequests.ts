@@ -11,3 +11,7 @@ export function verifySignInCode(
 ): Promise<Schemas['SignIn']> {
   return unwrapResponse(api.POST('/auth/verify', { body }));
 }
+
+export async function requestEmailChangeCode(api: ApiClient, email: string): Promise<void> {
+  await unwrapResponse(api.POST('/account/email/code', { body: { email } }));
+}

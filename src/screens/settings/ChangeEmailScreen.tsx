@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useAccount, useApi } from '../../features/session/hooks';
+import { requestEmailChangeCode } from '../../features/session/signInRequests';
+import type { ScreenProps } from '../../routes/navigators';
+import { EmailForm } from '../account/EmailForm';
+
+export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>) {
+  const { t } = useTranslation('settings', { keyPrefix: 'changeEmail' });
+  const api = useApi();
+  const account = useAccount();
+  return (
+    <Screen title={t('title')}>
+      <RowGroup>
+        {account && <Row icon="at-outline" title={account.email} subtitle={t('current')} />}
+      </RowGroup>
+      <Text color="textSecondary">{t('explanation')}</Text>
+      <EmailForm
+        label={t('label')}
+        requestCode={(email) => requestEmailChangeCode(api, email)}
+        onCodeSent={(email) => navigation.navigate('ChangeEmailCode', { email })}
+      />
+    </Screen>
+  );
+}
