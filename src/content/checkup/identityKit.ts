@@ -9,43 +9,38 @@ export interface KitEntry {
   title: string;
   text: string;
   link?: GuideLink;
-}
-
-export interface KitStep extends KitEntry {
-  price?: { label: string; isPaid: boolean };
+  price?: string;
   disclosure?: string;
 }
 
-const FREE = { label: 'Free', isPaid: false };
-
-export const KIT_STEPS: Record<KitStepId, KitStep> = {
+export const KIT_STEPS: Record<KitStepId, KitEntry> = {
   experian: {
     title: 'Get your Experian report',
     text: 'Ask for the statutory report. You don’t need a subscription or a free trial.',
-    price: FREE,
+    price: 'Free',
     link: {
       kind: 'web',
-      label: 'Experian statutory report',
+      label: 'Open Experian',
       url: 'https://www.experian.co.uk/consumer/statutory-report.html',
     },
   },
   equifax: {
     title: 'Get your Equifax report',
     text: 'Lenders don’t all use the same agency, so each report can show something different.',
-    price: FREE,
+    price: 'Free',
     link: {
       kind: 'web',
-      label: 'Equifax statutory report',
+      label: 'Open Equifax',
       url: 'https://www.equifax.co.uk/products/credit/statutory-report',
     },
   },
   transUnion: {
     title: 'Get your TransUnion report',
     text: 'This is the last of the three main agencies. A smaller one, Crediva, also gives a free report.',
-    price: FREE,
+    price: 'Free',
     link: {
       kind: 'web',
-      label: 'TransUnion statutory report',
+      label: 'Open TransUnion',
       url: 'https://www.transunion.co.uk/consumer/get-your-credit-report',
     },
   },
@@ -56,11 +51,11 @@ export const KIT_STEPS: Record<KitStepId, KitStep> = {
   cifas: {
     title: 'Consider Cifas Protective Registration',
     text: 'It prompts extra checks when someone applies in your name, so your own applications may take longer. It isn’t a credit freeze.',
-    price: { label: 'Paid: £30 for 2 years', isPaid: true },
+    price: 'Paid third party · £30 for 2 years',
     disclosure: 'Cifas is a paid third-party service. Hearthwatch takes no commission.',
     link: {
       kind: 'web',
-      label: 'Cifas Protective Registration',
+      label: 'Open Cifas',
       url: 'https://www.cifas.org.uk/pr',
     },
   },

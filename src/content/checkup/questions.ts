@@ -27,12 +27,18 @@ export const QUESTION_IDS = [
 
 export type QuestionId = (typeof QUESTION_IDS)[number];
 
-export interface Question {
+/** One screen of the question flow. */
+export type PromptId = QuestionId | 'socialApps';
+
+interface Prompt {
   area: Area;
   /** Names the question in lists. */
   topic: string;
   prompt: string;
   hint: string;
+}
+
+export interface Question extends Prompt {
   /** Every question also offers "unsure" and "notApplicable", with shared labels. */
   labels: { yes: string; partly?: string; no: string };
   /** An area is "good" only if its essential questions are answered "yes" or do not apply. */
@@ -196,9 +202,13 @@ export const QUESTIONS: Record<QuestionId, Question> = {
   },
 };
 
-/** The multiple-choice question that opens the social area and selects its guides. */
-export const SOCIAL_APPS_QUESTION = {
-  topic: 'Apps you use',
-  prompt: 'Which of these do you use?',
-  hint: 'Choose all that apply. You’ll only get guides for these.',
+/** The questions, and the multiple-choice prompt that opens the social area and selects its guides. */
+export const PROMPTS: Record<PromptId, Prompt> = {
+  ...QUESTIONS,
+  socialApps: {
+    area: 'social',
+    topic: 'Apps you use',
+    prompt: 'Which of these do you use?',
+    hint: 'Choose all that apply. You’ll only get guides for these.',
+  },
 };

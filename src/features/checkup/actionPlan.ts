@@ -30,15 +30,9 @@ function createGuideAction(guideId: GuideId, isAutomatic: boolean): GuideAction 
   return { kind: 'guide', id: guideId, area: GUIDES[guideId].area, isAutomatic };
 }
 
-/** Returns the unhandled alerts: leaked site passwords first, then the most recently added. */
 function listAlertActions(alerts: BreachAlert[]): AlertAction[] {
   return alerts
     .filter((alert) => !alert.isHandled)
-    .sort(
-      (first, second) =>
-        Number(second.hasSitePassword) - Number(first.hasSitePassword) ||
-        Date.parse(second.addedAt) - Date.parse(first.addedAt),
-    )
     .map((alert) => ({ kind: 'alert', id: alert.id, area: 'breaches', alert }));
 }
 

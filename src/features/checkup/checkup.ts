@@ -1,8 +1,9 @@
 import { AREAS } from '../../content/checkup/areas';
+import type { PromptId } from '../../content/checkup/questions';
 import { listDoneActions, listOpenActions } from './actionPlan';
 import { evaluateAreas } from './levels';
 import { calculateScore } from './score';
-import type { Action, AreaResults, CheckupInput, GuideAction, PromptId } from './types';
+import type { Action, AreaResults, CheckupInput, GuideAction } from './types';
 
 export interface Checkup {
   /** Null until the profile has answered a question. */

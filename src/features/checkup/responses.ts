@@ -1,14 +1,15 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
-import type { Area, SocialApp } from '../../content/checkup/areas';
+import { type Area, AREAS, type SocialApp } from '../../content/checkup/areas';
 import type { GuideId } from '../../content/checkup/guides/guides';
 import {
   type Choice,
+  type PromptId,
   QUESTION_IDS,
   QUESTIONS,
   type QuestionId,
 } from '../../content/checkup/questions';
-import type { PromptId, PromptStatus, Responses } from './types';
+import type { PromptStatus, Responses } from './types';
 
 export const ANSWER_MAX_AGE_DAYS = 180;
 
@@ -41,6 +42,17 @@ export function listQuestionIds(area: Area, responses: Responses): QuestionId[] 
 export function listPromptIds(area: Area, responses: Responses): PromptId[] {
   const questionIds = listQuestionIds(area, responses);
   return area === 'social' ? ['socialApps', ...questionIds] : questionIds;
+}
+
+/** Returns the prompts of a flow that started with `requestedIds`, in the order they are asked. */
+export function listFlowPromptIds(requestedIds: PromptId[], responses: Responses): PromptId[] {
+  // The other social answers describe the chosen apps, so they are confirmed with them.
+  const includesSocialArea = requestedIds.includes('socialApps');
+  return AREAS.flatMap((area) =>
+    listPromptIds(area, responses).filter(
+      (promptId) => requestedIds.includes(promptId) || (area === 'social' && includesSocialArea),
+    ),
+  );
 }
 
 /** Returns the guides that together turn the answer to `questionId` into "yes". */

@@ -1,7 +1,7 @@
 import type { Area, SocialApp } from '../../content/checkup/areas';
 import type { GuideId } from '../../content/checkup/guides/guides';
 import type { PhonePlatform } from '../../content/checkup/guides/types';
-import type { Choice, QuestionId } from '../../content/checkup/questions';
+import type { Choice, PromptId, QuestionId } from '../../content/checkup/questions';
 
 export type Level = 'unknown' | 'poor' | 'fair' | 'good' | 'strong';
 
@@ -18,20 +18,16 @@ export interface Responses {
   completions: Partial<Record<GuideId, string>>;
 }
 
-/** One screen of the question flow. */
-export type PromptId = QuestionId | 'socialApps';
-
 export type PromptStatus = 'unanswered' | 'stale' | 'current';
 
 export interface BreachAlert {
   id: string;
   breachTitle: string;
-  emailAddress: string;
+  /** The breach's most important advice, such as "Change your Shopwell password". */
+  actionTitle: string;
   dataClasses: string[];
   /** When the breach was added to the catalogue, as ISO 8601. */
   addedAt: string;
-  /** False where no single site's password leaked, as in a spam list or a stealer log. */
-  hasSitePassword: boolean;
   isHandled: boolean;
 }
 
@@ -45,6 +41,7 @@ export interface DeviceFacts {
 
 export interface CheckupInput {
   responses: Responses;
+  /** Most urgent first. */
   alerts: BreachAlert[];
   hasCheckedEmail: boolean;
   /** Null for every profile except the phone owner's. */
