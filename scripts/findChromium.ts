@@ -5,7 +5,8 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns CHROMIUM_PATH if it is set, and otherwise the first Chromium executable on PATH. */
 export function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const searchPath: string = process.env.PATH ?? '';
+  const directories = searchPath.split(path.delimiter);
   const executablePath =
     process.env.CHROMIUM_PATH ??
     directories

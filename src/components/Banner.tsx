@@ -1,10 +1,12 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { getToneColors, type Tone } from '../theme/themes';
-import { radius, spacing } from '../theme/tokens';
+import { radius, sizes, spacing } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextLink, type TextLinkProps } from './TextLink';
+import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
 const TONE_ICONS: Record<Tone, IconName> = {
@@ -22,9 +24,12 @@ interface BannerProps {
   title?: string;
   message?: string;
   action?: Pick<TextLinkProps, 'label' | 'onPress' | 'arrow'>;
+  /** Adds a close button. */
+  onDismiss?: () => void;
 }
 
-export function Banner({ tone = 'primary', icon, title, message, action }: BannerProps) {
+export function Banner({ tone = 'primary', icon, title, message, action, onDismiss }: BannerProps) {
+  const { t } = useTranslation('common');
   const { tint } = getToneColors(useTheme(), tone);
   const isAlert = tone === 'danger';
   useAnnouncement(...(isAlert ? [title, message] : []));
@@ -46,6 +51,11 @@ export function Banner({ tone = 'primary', icon, title, message, action }: Banne
           </View>
         )}
       </View>
+      {onDismiss && (
+        <Touchable aria-label={t('dismiss')} onPress={() => onDismiss()} style={styles.dismiss}>
+          <Icon name="close" size={20} color="textSecondary" />
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -56,6 +66,13 @@ const styles = StyleSheet.create({
     gap: spacing.sm + 2,
     padding: spacing.md + 2,
     borderRadius: radius.card,
+  },
+  dismiss: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    margin: -spacing.md,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
   content: { flex: 1 },
   text: { gap: 2 },

@@ -13,6 +13,8 @@ export interface RowContentProps {
   title: string;
   subtitle?: string;
   titleColor?: ColorName;
+  /** A Pill directly after the title. */
+  titleBadge?: ReactNode;
   /** Drawn in a tile of colour `tone`. */
   icon?: IconName;
   tone?: Tone;
@@ -62,6 +64,7 @@ export function RowContent({
   title,
   subtitle,
   titleColor,
+  titleBadge,
   icon,
   tone,
   leading,
@@ -73,9 +76,12 @@ export function RowContent({
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <View style={rowStyles.text}>
-        <Text variant="rowTitle" color={titleColor}>
-          {title}
-        </Text>
+        <View style={rowStyles.heading}>
+          <Text variant="rowTitle" color={titleColor} style={rowStyles.title}>
+            {title}
+          </Text>
+          {titleBadge}
+        </View>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
         {children}
         {isLargeText && trailing ? <View style={rowStyles.stacked}>{trailing}</View> : null}
@@ -95,5 +101,7 @@ export const rowStyles = StyleSheet.create({
     gap: spacing.md,
   },
   text: { flex: 1, gap: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: { maxWidth: '100%' },
   stacked: { alignItems: 'flex-start', paddingTop: spacing.xs },
 });

@@ -1,3 +1,4 @@
 export type WatchRoutes = {
   Watch: undefined;
+  WatchConsent: { profileId: string };
 };

@@ -1,3 +1,4 @@
 import type { Collection } from '../../storage/collection';
+import { responsePackCollection } from './responsePack';
 
-export const breachesCollections: Collection[] = [];
+export const breachesCollections: Collection[] = [responsePackCollection];

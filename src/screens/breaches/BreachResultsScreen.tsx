@@ -1,0 +1,183 @@
+import { addSeconds } from 'date-fns/addSeconds';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ApiError, getProblemCode } from '../../api/errors';
+import type { Schemas } from '../../api/types';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { FactList } from '../../components/FactList';
+import { ListScreen } from '../../components/ListScreen';
+import { Screen } from '../../components/Screen';
+import { SkeletonRows } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { VerdictPanel } from '../../components/VerdictPanel';
+import { findEmail, isHandled, sortByUrgency } from '../../features/breaches/alerts';
+import { useAlerts, useCheckEmail } from '../../features/breaches/hooks';
+import { useOverview } from '../../features/overview/useOverview';
+import { formatLongDate, formatTimestamp, toCalendarDate } from '../../format/calendarDate';
+import { useNow } from '../../platform/useNow';
+import type { ScreenProps } from '../../routes/navigators';
+import { LoadError } from '../shared/errorViews';
+import { AlertRow } from './AlertRow';
+import { BreachCredit } from './BreachCredit';
+import { SavedCopyNotice } from './OverviewStates';
+import { useMarkHandled } from './useMarkHandled';
+
+export function BreachResultsScreen({ route }: ScreenProps<'BreachResults'>) {
+  const { t } = useTranslation('breaches', { keyPrefix: 'results' });
+  const { emailId, runsCheck = false } = route.params;
+  const overview = useOverview();
+  const email = findEmail(overview.data, emailId);
+  const check = useCheckEmail();
+  const { mutate: runCheck } = check;
+
+  useEffect(() => {
+    if (runsCheck) {
+      runCheck(emailId);
+    }
+  }, [emailId, runCheck, runsCheck]);
+
+  // `freeCheckUsed` means that an earlier request succeeded, perhaps one whose reply was lost.
+  if (check.isError && getProblemCode(check.error) !== 'freeCheckUsed') {
+    return <CheckFailure error={check.error} onRetry={() => runCheck(emailId)} />;
+  }
+  const isAwaitingResults = check.isError && overview.isFetching;
+  if ((runsCheck && check.isIdle) || check.isPending || isAwaitingResults) {
+    return (
+      <Screen title={t('title')}>
+        <VerdictPanel tone="primary" icon="search" title={t('checking')} message={email?.address} />
+        <SkeletonRows rowCount={4} />
+      </Screen>
+    );
+  }
+  // The cached overview predates the check, so it must not be shown as the check's result.
+  if (runsCheck && overview.isError && overview.dataUpdatedAt <= check.submittedAt) {
+    return (
+      <Screen title={t('title')}>
+        <LoadError
+          error={overview.error}
+          onRetry={overview.refetch}
+          isRetrying={overview.isFetching}
+        />
+      </Screen>
+    );
+  }
+  if (email?.lastCheckedAt === undefined) {
+    return (
+      <Screen title={t('title')}>
+        <EmptyState icon="mail-outline" title={t('missingTitle')} message={t('missingMessage')} />
+      </Screen>
+    );
+  }
+  return <Results email={email} checkedAt={email.lastCheckedAt} />;
+}
+
+function CheckFailure({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const { t } = useTranslation(['breaches', 'common']);
+  const now = useNow();
+  const problem = error instanceof ApiError ? error.problem : undefined;
+
+  if (problem?.code === 'providerUnavailable') {
+    return (
+      <Screen
+        title={t('results.title')}
+        footer={<Button label={t('common:retry')} onPress={onRetry} />}
+      >
+        <VerdictPanel
+          tone="neutral"
+          title={t('results.unknownTitle')}
+          message={t('results.unknownMessage')}
+        />
+        <Banner message={t('results.notConsumed')} />
+      </Screen>
+    );
+  }
+  if (problem?.code === 'freeCheckQuotaReached') {
+    const date = formatLongDate(toCalendarDate(addSeconds(now, problem.retryAfterSeconds ?? 0)));
+    return (
+      <Screen title={t('results.title')}>
+        <EmptyState
+          icon="hourglass-outline"
+          title={t('results.quotaTitle')}
+          message={t('results.quotaMessage', { date })}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t('results.title')}>
+      <LoadError error={error} onRetry={onRetry} />
+    </Screen>
+  );
+}
+
+function Results({ email, checkedAt }: { email: Schemas['Email']; checkedAt: string }) {
+  const { t } = useTranslation('breaches');
+  const { markHandled, isPending } = useMarkHandled();
+  const alerts = sortByUrgency(useAlerts().filter((alert) => alert.email.id === email.id));
+  const openAlerts = alerts.filter((alert) => !isHandled(alert));
+  const deletedCount = email.breachCount - alerts.length;
+  const isNothingFound = email.breachCount === 0;
+  const hasOpenAlerts = openAlerts.length > 0;
+  const foundMessage = hasOpenAlerts ? t('results.found') : t('results.allHandled');
+
+  const listHeader = (
+    <>
+      <SavedCopyNotice />
+      <VerdictPanel
+        tone={hasOpenAlerts ? 'danger' : 'success'}
+        title={t('breachCount', { count: email.breachCount })}
+        message={isNothingFound ? t('results.nothingFound') : foundMessage}
+      />
+      {isNothingFound && (
+        <Banner
+          tone="warning"
+          title={t('results.caveatTitle')}
+          message={t('results.caveatMessage')}
+        />
+      )}
+      <Card>
+        <FactList
+          facts={[
+            { label: t('results.address'), value: email.address },
+            { label: t('results.checkedAt'), value: formatTimestamp(checkedAt) },
+          ]}
+        />
+      </Card>
+    </>
+  );
+
+  return (
+    <ListScreen
+      title={t('results.title')}
+      items={alerts}
+      getKey={(alert) => alert.id}
+      renderRow={(alert) => (
+        <AlertRow alert={alert} subtitle={formatLongDate(alert.breach.breachDate)} />
+      )}
+      listHeader={listHeader}
+      listFooter={
+        <>
+          {deletedCount > 0 && (
+            <Text variant="secondary" align="center">
+              {t('results.deleted', { count: deletedCount })}
+            </Text>
+          )}
+          <BreachCredit />
+        </>
+      }
+      footer={
+        openAlerts.length > 1 && (
+          <Button
+            label={t('markAllHandled')}
+            variant="tinted"
+            isLoading={isPending}
+            onPress={() => markHandled(openAlerts)}
+          />
+        )
+      }
+    />
+  );
+}
