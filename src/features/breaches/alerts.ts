@@ -1,3 +1,4 @@
+import { isBefore } from 'date-fns/isBefore';
 import type { Schemas } from '../../api/types';
 import { getBreachOrigin } from './advice';
 import { getSeverity } from './dataClasses';
@@ -13,6 +14,15 @@ export interface AlertDetail extends Pick<Schemas['Alert'], 'id' | 'state' | 'cr
 
 export function findEmail(overview: Overview | undefined, emailId: string) {
   return overview?.profiles.flatMap(({ emails }) => emails).find(({ id }) => id === emailId);
+}
+
+/** Returns true if `email` has results that are no older than `check`. */
+export function includesCheck(
+  email: Schemas['Email'] | undefined,
+  check: Schemas['BreachCheck'] | undefined,
+): boolean {
+  const lastCheckedAt = email?.lastCheckedAt;
+  return lastCheckedAt !== undefined && !(check && isBefore(lastCheckedAt, check.checkedAt));
 }
 
 /** Returns the overview's alerts, newest first. */

@@ -5,6 +5,7 @@ import { deleteRecord } from '../../storage/changes';
 import { useDatabase } from '../../storage/hooks';
 import { createRecordId } from '../../storage/recordId';
 import { getResponsePackDeletions } from '../breaches/responsePack';
+import { getCheckupDeletions } from '../checkup/storage';
 import { useOverviewMutation, useRefreshOverview } from '../overview/useOverview';
 import { useApi } from '../session/hooks';
 import type { ProfileFormValues } from './forms';
@@ -57,6 +58,7 @@ export function useDeleteProfile() {
       const emailIds = getEmails(profile).map(({ id }) => id);
       await database.write([
         deleteRecord(profileCollection, profile.id),
+        ...getCheckupDeletions(database, profile.id),
         ...getResponsePackDeletions(database, emailIds),
       ]);
     },

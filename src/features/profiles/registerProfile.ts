@@ -2,7 +2,6 @@ import { unwrapResponse, type ApiClient } from '../../api/client';
 import { getProblemCode } from '../../api/errors';
 import type { LocalDatabase } from '../../storage/LocalDatabase';
 import { createRecordId } from '../../storage/recordId';
-import { fetchOverview } from '../overview/useOverview';
 import { profileCollection } from './localProfile';
 import { isOwnProfile, type Profile } from './profiles';
 
@@ -29,7 +28,8 @@ async function registerOwnProfile(api: ApiClient, profile: Profile): Promise<str
     if (getProblemCode(error) !== 'ownProfileExists') {
       throw error;
     }
-    const registration = (await fetchOverview(api)).profiles.find(({ managed }) => !managed);
+    const { profiles } = await unwrapResponse(api.GET('/overview'));
+    const registration = profiles.find(({ managed }) => !managed);
     if (registration === undefined) {
       throw error;
     }

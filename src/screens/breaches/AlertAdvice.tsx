@@ -47,9 +47,9 @@ export function ResponsePack({ alert }: { alert: AlertDetail }) {
 
   function openGuide({ guideId }: Advice): void {
     if (guideId === 'identityKit') {
-      navigation.navigate('IdentityKit', { profileId });
+      navigation.navigate('IdentityKit');
     } else {
-      navigation.navigate('Guide', { guideId, profileId });
+      navigation.navigate('ActionGuide', { guideId, profileId });
     }
   }
 

@@ -13,7 +13,7 @@ import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { VerdictPanel } from '../../components/VerdictPanel';
-import { findEmail, isHandled, sortByUrgency } from '../../features/breaches/alerts';
+import { findEmail, includesCheck, isHandled, sortByUrgency } from '../../features/breaches/alerts';
 import { useAlerts, useCheckEmail } from '../../features/breaches/hooks';
 import { useOverview } from '../../features/overview/useOverview';
 import { formatLongDate, formatTimestamp, toCalendarDate } from '../../format/calendarDate';
@@ -53,7 +53,7 @@ export function BreachResultsScreen({ route }: ScreenProps<'BreachResults'>) {
     );
   }
   // The cached overview predates the check, so it must not be shown as the check's result.
-  if (runsCheck && overview.isError && overview.dataUpdatedAt <= check.submittedAt) {
+  if (runsCheck && overview.isError && !includesCheck(email, check.data)) {
     return (
       <Screen title={t('title')}>
         <LoadError
