@@ -50,3 +50,10 @@ export const HIGH_ABUSE_ENDINGS = new Set(
     su tk top vip wang win work xin xyz yachts
   `),
 );
+
+/** Words that phishing hosts put beside a brand's name. */
+export const HOST_BAIT_WORDS = splitWords(`
+  access account alert auth bank bill cancel claim confirm customer deliver device fee help info
+  login logon missed online package parcel pay portal rebate refund renew resched review reward
+  secur service ship signin support tax track unlock update valid verif wallet
+`);

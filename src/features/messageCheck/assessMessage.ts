@@ -1,0 +1,93 @@
+import { REASONS } from '../../content/messageCheck/reasons';
+import type { AssessedLink } from './links/assessLink';
+import { computeScore, type LinearModel, type Models } from './model/linearModel';
+import { extractLinkFeatures } from './model/linkFeatures';
+import { extractTextFeatures } from './model/textFeatures';
+import type { Message } from './parseMessage';
+import { findSignals, type Signal } from './signals/findSignals';
+import type { Verdict } from './verdict';
+
+export interface Assessment {
+  verdict: Verdict;
+  signals: Signal[];
+  /** The log-odds of a scam. */
+  score: number;
+}
+
+// Thresholds are log-odds, chosen by cross-validation (docs/message-check.md).
+const TEXT_RISK_THRESHOLD = 1;
+const TEXT_OK_THRESHOLD = -3;
+const LINK_RISK_THRESHOLD = 1.5;
+const MIN_KNOWN_WORD_SHARE = 0.5;
+
+export function isBareLink({ tokens }: Message): boolean {
+  return tokens.length > 0 && tokens.every(({ value }) => value === '_link');
+}
+
+/** Returns the unofficial link that `model` scores highest. */
+export function findRiskiestLink(message: Message, model: LinearModel) {
+  let riskiest: { link: AssessedLink; score: number } | null = null;
+  for (const link of message.links.filter(({ isBrandOwned }) => !isBrandOwned)) {
+    const score = computeScore(model, extractLinkFeatures(link));
+    if (riskiest === null || score > riskiest.score) {
+      riskiest = { link, score };
+    }
+  }
+  return riskiest;
+}
+
+/** Whether `message` has words, in the Latin script, of which the model knows enough. */
+function isReadable({ text, tokens }: Message, model: LinearModel): boolean {
+  const words = tokens.filter(({ value }) => !value.startsWith('_'));
+  const knownWordCount = words.filter(({ value }) => model.weights.has(value)).length;
+  const hasOtherScript = /[\u0370-\u1dff\u3040-\ud7ff]{2}/.test(text);
+  return (
+    !hasOtherScript && words.length > 0 && knownWordCount >= words.length * MIN_KNOWN_WORD_SHARE
+  );
+}
+
+function hasWeight(signals: Signal[], ...weights: string[]): boolean {
+  return signals.some(({ id }) => weights.includes(REASONS[id].weight));
+}
+
+function decideVerdict(signals: Signal[], isScamScore: boolean): Verdict {
+  if (isScamScore || hasWeight(signals, 'decisive')) {
+    return 'risk';
+  }
+  return hasWeight(signals, 'strong', 'weak') ? 'unknown' : 'ok';
+}
+
+function getWordingSignals(score: number, readable: boolean): Signal[] {
+  if (score >= TEXT_RISK_THRESHOLD) {
+    return [{ id: 'scamWording', spans: [] }];
+  }
+  if (!readable) {
+    return [{ id: 'unreadable', spans: [] }];
+  }
+  return score > TEXT_OK_THRESHOLD
+    ? [{ id: 'unclearWording', spans: [] }]
+    : [
+        { id: 'noRequest', spans: [] },
+        { id: 'ordinaryWording', spans: [] },
+      ];
+}
+
+/** Combines the named signals of `message` with the scores of `models`. */
+export function assessMessage(message: Message, models: Models): Assessment {
+  const namedSignals = findSignals(message);
+  const riskiest = findRiskiestLink(message, models.link);
+  const isLinkSuspicious = riskiest !== null && riskiest.score >= LINK_RISK_THRESHOLD;
+  const signals: Signal[] = isLinkSuspicious
+    ? [...namedSignals, { id: 'suspiciousLink', spans: [riskiest.link] }]
+    : [...namedSignals];
+
+  if (isBareLink(message)) {
+    const score = riskiest?.score ?? -Infinity;
+    return { verdict: decideVerdict(signals, isLinkSuspicious), signals, score };
+  }
+
+  const features = extractTextFeatures(message, namedSignals, riskiest?.score ?? null);
+  const score = computeScore(models.text, features);
+  signals.push(...getWordingSignals(score, isReadable(message, models.text)));
+  return { verdict: decideVerdict(signals, score >= TEXT_RISK_THRESHOLD), signals, score };
+}

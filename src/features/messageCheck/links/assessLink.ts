@@ -1,0 +1,74 @@
+import type { Brand } from '../../../content/messageCheck/brands';
+import { LINK_SHORTENERS, USER_CONTENT_DOMAINS } from '../../../content/messageCheck/hosts';
+import { findEmbeddedHost, type Address } from './findAddresses';
+import { findDomainOwner, findImitatedBrand } from './findBrand';
+import type { Host } from './parseHost';
+
+/** What a link's address alone says about its owner, worst first. */
+export const LINK_CATEGORIES = [
+  'disguised',
+  'lookalike',
+  'ipAddress',
+  'redirect',
+  'shortened',
+  'userContent',
+  'unknown',
+  'official',
+] as const;
+
+export type LinkCategory = (typeof LINK_CATEGORIES)[number];
+
+export interface AssessedLink extends Address {
+  category: LinkCategory;
+  /** The brand that owns the host or, for a look-alike, that it imitates. */
+  brand: Brand | null;
+  /** Whether `brand` lists the host, confirmed or not. */
+  isBrandOwned: boolean;
+}
+
+const REDIRECT_PATH_PATTERN = /^\/(?:url|amp|aclk|link|forms)\b|[?&](?:redirect\w*|url|goto)=/i;
+
+/** Whether a label mixes Latin with Greek, Cyrillic or Armenian, or only imitates Latin. */
+function hasMixedScripts(host: Host): boolean {
+  return /[\u0250-\u058f\u1d00-\u1d7f]/.test(host.unicodeName) && /[a-z]$/.test(host.unicodeName);
+}
+
+function categorizeUnlistedHost(host: Host): LinkCategory {
+  if (host.isIpAddress) {
+    return 'ipAddress';
+  }
+  if (LINK_SHORTENERS.has(host.name.replace(/^www\./, ''))) {
+    return 'shortened';
+  }
+  const isUserContent = host.isHostedSite || USER_CONTENT_DOMAINS.has(host.registrableDomain ?? '');
+  return isUserContent ? 'userContent' : 'unknown';
+}
+
+function isRedirect(link: Address): boolean {
+  const target = findEmbeddedHost(link);
+  return target ? target.site !== link.host.site : REDIRECT_PATH_PATTERN.test(link.path);
+}
+
+export function assessLink(link: Address): AssessedLink {
+  const { host } = link;
+  const owner = findDomainOwner(host);
+  const brand = owner?.brand ?? findImitatedBrand(host);
+
+  function getCategory(): LinkCategory {
+    if ((link.kind === 'link' && link.userInfo !== '') || hasMixedScripts(host)) {
+      return 'disguised';
+    }
+    if (!owner) {
+      return brand ? 'lookalike' : categorizeUnlistedHost(host);
+    }
+    if (isRedirect(link)) {
+      return 'redirect';
+    }
+    if (owner.list === 'userContentDomains') {
+      return 'userContent';
+    }
+    return owner.list === 'domains' ? 'official' : 'unknown';
+  }
+
+  return { ...link, category: getCategory(), brand, isBrandOwned: owner !== null };
+}

@@ -1,0 +1,45 @@
+import { LINK_CATEGORIES, type AssessedLink, type LinkCategory } from './assessLink';
+import { findEmbeddedHost } from './findAddresses';
+
+/** Where a link really goes. It has no path, so it cannot be opened or reveal a token. */
+export interface LinkDestination {
+  /** In ASCII, so that look-alike letters show. */
+  site: string;
+  category: LinkCategory;
+  brandName: string | null;
+  /** The site that a redirect names as its target. */
+  redirectSite: string | null;
+  /** The domain to look up, or null where its registration says nothing about the page. */
+  checkableDomain: string | null;
+}
+
+function describeLink(link: AssessedLink): LinkDestination {
+  const { host, category, brand } = link;
+  const target = category === 'redirect' ? findEmbeddedHost(link) : null;
+  const destination = target ?? host;
+  const isSharedDomain =
+    destination.isHostedSite ||
+    category === 'shortened' ||
+    category === 'userContent' ||
+    (category === 'redirect' && target === null);
+  return {
+    site: host.site,
+    category,
+    brandName: brand?.name ?? null,
+    redirectSite: target?.site ?? null,
+    checkableDomain: isSharedDomain ? null : destination.registrableDomain,
+  };
+}
+
+/** Returns one destination for each site of `links`, worst first. */
+export function describeLinks(links: AssessedLink[]): LinkDestination[] {
+  const destinationBySite = new Map<string, LinkDestination>();
+  for (const category of LINK_CATEGORIES) {
+    for (const link of links) {
+      if (link.category === category && !destinationBySite.has(link.host.site)) {
+        destinationBySite.set(link.host.site, describeLink(link));
+      }
+    }
+  }
+  return [...destinationBySite.values()];
+}
