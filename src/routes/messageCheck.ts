@@ -1,3 +1,6 @@
 export type MessageCheckRoutes = {
   CheckHistory: undefined;
+  PastCheck: { checkId: string };
+  /** Checks `text`, which arrived by a share or a deep link. */
+  SharedMessage: { text: string };
 };

@@ -1,3 +1,4 @@
 import type { Collection } from '../../storage/collection';
+import { checkCollection } from './history/checkRecords';
 
-export const messageCheckCollections: Collection[] = [];
+export const messageCheckCollections: Collection[] = [checkCollection];
