@@ -17,6 +17,13 @@ export interface Collection<Value extends StoredRecord = StoredRecord> {
   isDeviceOnly?: boolean;
   /** True if the records hold secrets or ciphertext, which the readable export leaves out. */
   isSecret?: boolean;
+  /**
+   * True for records that the user wrote and could not recreate. Home asks for a backup when one
+   * changes, and a restore that finds one changed on both sides keeps the older under a new id.
+   */
+  isUserAuthored?: boolean;
+  /** Combines two versions that both sides of a restore changed, instead of choosing or copying. */
+  mergeConflict?(newer: Value, older: Value): Value;
 }
 
 export function defineCollection<Value extends StoredRecord>(

@@ -22,6 +22,12 @@ export const preferencesCollection = defineCollection({
   name: 'preferences',
   version: 1,
   schema: preferencesSchema,
+  // Passing Welcome on a new phone writes defaults, which must not replace restored choices.
+  mergeConflict: (newer, older) => ({
+    ...newer,
+    region: newer.region ?? older.region,
+    appearance: newer.appearance === 'system' ? older.appearance : newer.appearance,
+  }),
 });
 
 export const DEFAULT_PREFERENCES: Preferences = {
