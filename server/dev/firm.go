@@ -1,0 +1,7 @@
+package main
+
+import "context"
+
+func (c *console) setUpFirms(context.Context) error {
+	return nil
+}

@@ -1,0 +1,142 @@
+package breach
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+	"github.com/oapi-codegen/runtime/types"
+	"gorm.io/gorm"
+
+	"hearthwatch/server/internal/api"
+	"hearthwatch/server/internal/auth"
+	"hearthwatch/server/internal/model"
+	"hearthwatch/server/internal/problem"
+)
+
+// StoreResult marks emailID as checked, and creates an alert for each breach that it has never had one for.
+// The free check, a plan's check and Watch all store their results here.
+func StoreResult(tx *gorm.DB, emailID uuid.UUID, result Result) (newAlertCount int64, err error) {
+	update := tx.Exec("UPDATE watched_emails SET last_checked_at = GREATEST(last_checked_at, ?) WHERE id = ?", result.CheckedAt, emailID)
+	if update.Error != nil {
+		return 0, fmt.Errorf("mark email %s as checked: %w", emailID, update.Error)
+	}
+	if update.RowsAffected == 0 {
+		return 0, problem.ErrNotFound
+	}
+	if len(result.BreachNames) == 0 {
+		return 0, nil
+	}
+	insertion := tx.Exec(`
+		INSERT INTO alerts (email_id, breach_name, state, created_at)
+		SELECT ?, name, ?, ? FROM breaches WHERE name IN ?
+		ON CONFLICT (email_id, breach_name) DO NOTHING`,
+		emailID, api.AlertStateNew, result.CheckedAt, result.BreachNames)
+	if insertion.Error != nil {
+		return 0, fmt.Errorf("create alerts for email %s: %w", emailID, insertion.Error)
+	}
+	return insertion.RowsAffected, nil
+}
+
+// SetAlertState changes every given alert, or none if any is not the user's.
+func (s *Service) SetAlertState(ctx context.Context, request api.SetAlertStateRequestObject) (api.SetAlertStateResponseObject, error) {
+	alertIDs := slices.Clone(request.Body.AlertIds)
+	slices.SortFunc(alertIDs, func(a, b uuid.UUID) int { return slices.Compare(a[:], b[:]) })
+	err := s.core.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		return updateAlerts(tx, auth.GetUser(ctx).ID, slices.Compact(alertIDs), "state", request.Body.State)
+	})
+	if err != nil {
+		return nil, err
+	}
+	return api.SetAlertState204Response{}, nil
+}
+
+// DeleteAlert hides an alert.
+func (s *Service) DeleteAlert(ctx context.Context, request api.DeleteAlertRequestObject) (api.DeleteAlertResponseObject, error) {
+	err := updateAlerts(s.core.DB.WithContext(ctx), auth.GetUser(ctx).ID, []uuid.UUID{request.AlertID}, "deleted_at", s.core.Clock.Now())
+	if err != nil {
+		return nil, err
+	}
+	return api.DeleteAlert204Response{}, nil
+}
+
+// updateAlerts sets column on the distinct alertIDs, and returns problem.ErrNotFound unless all are visible to userID.
+func updateAlerts(db *gorm.DB, userID uuid.UUID, alertIDs []uuid.UUID, column string, value any) error {
+	update := db.Model(&model.Alert{}).
+		Where("id IN ? AND deleted_at IS NULL", alertIDs).
+		Where("email_id IN (SELECT id FROM watched_emails WHERE user_id = ?)", userID).
+		Update(column, value)
+	if update.Error != nil {
+		return fmt.Errorf("set %s of %d alerts: %w", column, len(alertIDs), update.Error)
+	}
+	if int(update.RowsAffected) != len(alertIDs) {
+		return problem.ErrNotFound
+	}
+	return nil
+}
+
+// AlertList is every alert of a user, newest first.
+type AlertList struct {
+	Visible []api.Alert
+	Deleted []api.Alert
+	// Breaches holds each breach that a visible alert names, once.
+	Breaches []api.Breach
+	// CountByEmail includes deleted alerts.
+	CountByEmail map[uuid.UUID]int
+}
+
+// ListAlerts returns userID's alerts and their breaches in one query.
+func ListAlerts(db *gorm.DB, userID uuid.UUID) (AlertList, error) {
+	var rows []struct {
+		model.Alert
+		model.Breach
+		ProfileID uuid.UUID
+	}
+	err := db.Raw(`
+		SELECT alerts.*, breaches.*, emails.profile_id
+		FROM watched_emails emails
+		JOIN alerts ON alerts.email_id = emails.id
+		JOIN breaches ON breaches.name = alerts.breach_name
+		WHERE emails.user_id = ?
+		ORDER BY alerts.created_at DESC, breaches.added_date DESC, alerts.id`, userID).Scan(&rows).Error
+	if err != nil {
+		return AlertList{}, fmt.Errorf("list alerts of user %s: %w", userID, err)
+	}
+
+	list := AlertList{Visible: []api.Alert{}, Deleted: []api.Alert{}, Breaches: []api.Breach{}, CountByEmail: map[uuid.UUID]int{}}
+	isListed := map[string]bool{}
+	for _, row := range rows {
+		list.CountByEmail[row.EmailID]++
+		alert := api.Alert{ID: row.ID, ProfileID: row.ProfileID, EmailID: row.EmailID, BreachName: row.Name, State: row.State, CreatedAt: row.CreatedAt}
+		if row.DeletedAt != nil {
+			list.Deleted = append(list.Deleted, alert)
+			continue
+		}
+		list.Visible = append(list.Visible, alert)
+		if !isListed[row.Name] {
+			isListed[row.Name] = true
+			list.Breaches = append(list.Breaches, toAPIBreach(row.Breach))
+		}
+	}
+	return list, nil
+}
+
+func toAPIBreach(breach model.Breach) api.Breach {
+	return api.Breach{
+		Name:         breach.Name,
+		Title:        breach.Title,
+		Domain:       breach.Domain,
+		BreachDate:   types.Date{Time: breach.BreachDate},
+		AddedDate:    breach.AddedDate,
+		AccountCount: breach.AccountCount,
+		Description:  breach.Description,
+		Attribution:  breach.Attribution,
+		DataClasses:  breach.DataClasses,
+		IsVerified:   breach.IsVerified,
+		IsFabricated: breach.IsFabricated,
+		IsSpamList:   breach.IsSpamList,
+		IsMalware:    breach.IsMalware,
+		IsStealerLog: breach.IsStealerLog,
+	}
+}

@@ -1,0 +1,101 @@
+// Package database opens PostgreSQL and provides its locks.
+package database
+
+import (
+	"context"
+	"database/sql/driver"
+	"errors"
+	"fmt"
+	"io"
+	"net"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+	"gorm.io/gorm/logger"
+
+	"hearthwatch/server/internal/model"
+	"hearthwatch/server/migrations"
+)
+
+// Open connects to url with a pool of maxConnections, and applies pending migrations.
+func Open(ctx context.Context, url string, maxConnections int) (*gorm.DB, error) {
+	db, err := gorm.Open(postgres.Open(url), &gorm.Config{
+		// GORM's logger prints query parameters, which include addresses.
+		Logger:                 logger.Discard,
+		TranslateError:         true,
+		SkipDefaultTransaction: true,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
+	}
+	pool, err := db.DB()
+	if err != nil {
+		return nil, fmt.Errorf("get connection pool: %w", err)
+	}
+	pool.SetMaxOpenConns(maxConnections)
+	pool.SetMaxIdleConns(maxConnections)
+	pool.SetConnMaxIdleTime(time.Minute)
+
+	if err := migrations.Apply(ctx, pool); err != nil {
+		return nil, errors.Join(err, pool.Close())
+	}
+	return db, nil
+}
+
+// Close closes the connection pool of db.
+func Close(db *gorm.DB) error {
+	pool, err := db.DB()
+	if err != nil {
+		return fmt.Errorf("get connection pool: %w", err)
+	}
+	return pool.Close()
+}
+
+// ForUpdate is a clause that locks the selected rows until the transaction ends,
+// without blocking inserts that refer to them.
+var ForUpdate = clause.Locking{Strength: "NO KEY UPDATE"}
+
+// LockUser serialises the transactions that enforce a limit for userID.
+// To avoid deadlocks, lock a user before their profiles, and a profile before its emails.
+func LockUser(tx *gorm.DB, userID uuid.UUID) error {
+	if err := tx.Clauses(ForUpdate).Select("id").Take(&model.User{}, "id = ?", userID).Error; err != nil {
+		return fmt.Errorf("lock user %s: %w", userID, err)
+	}
+	return nil
+}
+
+// WithAdvisoryLock waits until no other caller on any replica holds the lock called name, and then calls run.
+// PostgreSQL releases the lock if this process dies.
+func WithAdvisoryLock(ctx context.Context, db *gorm.DB, name string, run func() error) error {
+	// A session lock belongs to one connection, so both statements must use the same one.
+	return db.WithContext(ctx).Connection(func(connection *gorm.DB) (err error) {
+		if err := connection.Exec("SELECT pg_advisory_lock(hashtextextended(?, 0))", name).Error; err != nil {
+			return fmt.Errorf("acquire lock %q: %w", name, err)
+		}
+		defer func() {
+			unlock := connection.WithContext(context.WithoutCancel(ctx)).Exec("SELECT pg_advisory_unlock(hashtextextended(?, 0))", name)
+			err = errors.Join(err, unlock.Error)
+		}()
+		return run()
+	})
+}
+
+// IsUnavailable reports whether err means that PostgreSQL is unreachable, restarting or overloaded.
+func IsUnavailable(err error) bool {
+	var serverError interface{ SQLState() string }
+	if errors.As(err, &serverError) {
+		// Connection exception, transaction rollback, insufficient resources and operator intervention.
+		for _, class := range []string{"08", "40", "53", "57"} {
+			if strings.HasPrefix(serverError.SQLState(), class) {
+				return true
+			}
+		}
+		return false
+	}
+	var networkError net.Error
+	return errors.As(err, &networkError) || errors.Is(err, driver.ErrBadConn) || errors.Is(err, io.ErrUnexpectedEOF)
+}

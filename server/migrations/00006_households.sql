@@ -1,0 +1,34 @@
+-- +goose Up
+CREATE TABLE household_keys (
+    subscription_id uuid PRIMARY KEY REFERENCES subscriptions ON DELETE CASCADE,
+    key_version     integer NOT NULL,
+    is_rotation_due boolean NOT NULL
+);
+
+CREATE TABLE invites (
+    id                      uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    subscription_id         uuid NOT NULL REFERENCES subscriptions ON DELETE CASCADE,
+    reconnect_membership_id uuid REFERENCES memberships ON DELETE CASCADE,
+    lookup_code             text NOT NULL UNIQUE,
+    sealed_key              bytea,
+    key_version             integer NOT NULL,
+    state                   text NOT NULL,
+    expires_at              timestamptz NOT NULL,
+    created_at              timestamptz NOT NULL
+);
+CREATE INDEX ON invites (subscription_id);
+CREATE INDEX ON invites (reconnect_membership_id);
+
+CREATE TABLE member_devices (
+    membership_id     uuid PRIMARY KEY REFERENCES memberships ON DELETE CASCADE,
+    invite_id         uuid NOT NULL,
+    sealed_public_key bytea NOT NULL,
+    key_envelope      bytea
+);
+
+CREATE TABLE shared_scores (
+    membership_id uuid PRIMARY KEY REFERENCES memberships ON DELETE CASCADE,
+    ciphertext    bytea NOT NULL,
+    key_version   integer NOT NULL,
+    updated_at    timestamptz NOT NULL
+);
