@@ -1,3 +1,4 @@
 export type PlanRoutes = {
   Plan: undefined;
+  ChangePlan: undefined;
 };
