@@ -4,7 +4,6 @@ package googleplay
 import (
 	"context"
 	"crypto/subtle"
-	"encoding/base64"
 	"encoding/json"
 	"errors"
 	"fmt"
@@ -105,14 +104,13 @@ func (c *Client) ParseToken(token string) (store.Reference, error) {
 	return store.Reference{ID: token}, nil
 }
 
-// ParseNotification decodes the message.data of a real-time developer notification.
+// ParseNotification parses the JSON of a real-time developer notification.
 func (c *Client) ParseNotification(notification store.Notification) (store.Reference, error) {
 	if subtle.ConstantTimeCompare([]byte(notification.Secret), []byte(c.config.NotificationSecret)) != 1 {
 		return store.Reference{}, fmt.Errorf("%w: secret does not match", store.ErrInvalidNotification)
 	}
 	var payload notificationPayload
-	decoder := json.NewDecoder(base64.NewDecoder(base64.StdEncoding, strings.NewReader(notification.Payload)))
-	if err := decoder.Decode(&payload); err != nil {
+	if err := json.Unmarshal([]byte(notification.Payload), &payload); err != nil {
 		return store.Reference{}, fmt.Errorf("%w: %w", store.ErrInvalidNotification, err)
 	}
 	if payload.PackageName != c.config.PackageName {

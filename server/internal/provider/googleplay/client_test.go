@@ -4,7 +4,6 @@ import (
 	"crypto/rand"
 	"crypto/rsa"
 	"crypto/x509"
-	"encoding/base64"
 	"encoding/json"
 	"encoding/pem"
 	"fmt"
@@ -242,7 +241,7 @@ func TestAcknowledgePurchaseReportsRefusal(t *testing.T) {
 
 func createNotification(packageName, kind, secret string) store.Notification {
 	payload := fmt.Sprintf(`{"packageName":%q,%q:{"purchaseToken":%q}}`, packageName, kind, token)
-	return store.Notification{Payload: base64.StdEncoding.EncodeToString([]byte(payload)), Secret: secret}
+	return store.Notification{Payload: payload, Secret: secret}
 }
 
 func TestParseNotificationReturnsChangedPurchase(t *testing.T) {
@@ -270,7 +269,7 @@ func TestParseNotificationRefusesInvalidNotification(t *testing.T) {
 	for name, notification := range map[string]store.Notification{
 		"wrong secret": createNotification("uk.example.app", "subscriptionNotification", "wrong"),
 		"another app":  createNotification("uk.example.other", "subscriptionNotification", secret),
-		"not base64":   {Payload: "%", Secret: secret},
+		"not JSON":     {Payload: "%", Secret: secret},
 	} {
 		t.Run(name, func(t *testing.T) {
 			_, err := client.ParseNotification(notification)
