@@ -24,7 +24,7 @@ export function getLastPaymentDate({ payments }: ScamCase): CalendarDate {
 
 /** A bank can take a provisional refund back, so only the latest reply counts as a full refund. */
 export function isRefunded(scamCase: ScamCase): boolean {
-  return scamCase.replies.at(-1)?.kind === 'refunded';
+  return scamCase.replies.at(-1)?.kind === 'refunded' || getOutstandingPence(scamCase) === 0;
 }
 
 export function isCaseClosed(scamCase: ScamCase): boolean {

@@ -1,5 +1,5 @@
 import { buildCaseFile } from '../../../test/fixtures/scamHelp';
-import { MAX_REMINDER_COUNT, planReminders } from './reminderPlan';
+import { getReminderCaseId, MAX_REMINDER_COUNT, planReminders } from './reminderPlan';
 
 const NOW = new Date(2027, 0, 11, 12);
 
@@ -42,5 +42,8 @@ test('keeps the soonest reminders when there are more than iOS allows', () => {
     NOW,
   );
 
-  expect([reminders.length, reminders[0]?.caseId]).toEqual([MAX_REMINDER_COUNT, 'soonest']);
+  expect([reminders.length, getReminderCaseId(reminders[0]!.id)]).toEqual([
+    MAX_REMINDER_COUNT,
+    'soonest',
+  ]);
 });

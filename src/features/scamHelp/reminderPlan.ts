@@ -10,8 +10,8 @@ const REMINDER_HOUR = 9;
 export const MAX_REMINDER_COUNT = 60;
 
 export interface PlannedReminder {
+  /** `<date>/<case id>`. */
   id: string;
-  caseId: string;
   firesAt: Date;
 }
 
@@ -30,11 +30,15 @@ export function planReminders(files: readonly CaseFile[], now: Date): PlannedRem
   const remindersById = new Map<string, PlannedReminder>();
   for (const deadline of listOpenDeadlines(files, toCalendarDate(now))) {
     for (const firesAt of listReminderTimes(deadline, now)) {
-      const id = `deadline.${deadline.caseId}.${toCalendarDate(firesAt)}`;
-      remindersById.set(id, { id, caseId: deadline.caseId, firesAt });
+      const id = `${toCalendarDate(firesAt)}/${deadline.caseId}`;
+      remindersById.set(id, { id, firesAt });
     }
   }
   return [...remindersById.values()]
     .sort((first, second) => first.firesAt.getTime() - second.firesAt.getTime())
     .slice(0, MAX_REMINDER_COUNT);
+}
+
+export function getReminderCaseId(reminderId: string): string {
+  return reminderId.slice(reminderId.indexOf('/') + 1);
 }

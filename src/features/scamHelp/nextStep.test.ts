@@ -1,0 +1,37 @@
+import { buildCaseFile, buildReply, buildStoredLetter } from '../../../test/fixtures/scamHelp';
+import { getNextStep } from './nextStep';
+import type { ScamCase } from './records';
+
+const TODAY = '2027-03-01';
+
+test.each<[string, Partial<ScamCase>, object]>([
+  ['a new case', {}, { kind: 'tellBank' }],
+  [
+    'an overdue claim',
+    { reportedOn: '2027-01-04' },
+    { kind: 'recordReply', escalation: 'complain' },
+  ],
+  [
+    'an overdue complaint',
+    { complainedOn: '2027-01-04' },
+    { kind: 'recordReply', escalation: 'refer' },
+  ],
+  ['a refused claim', { replies: [buildReply('refused', '2027-01-08')] }, { kind: 'complain' }],
+  ['a final response', { replies: [buildReply('finalResponse', '2027-01-08')] }, { kind: 'refer' }],
+])('gives the next step for %s', (_, overrides, expectedStep) => {
+  expect(getNextStep(buildCaseFile(overrides), TODAY)).toMatchObject(expectedStep);
+});
+
+test.each<[string, Partial<ScamCase>]>([
+  ['the bank still has time', { reportedOn: TODAY }],
+  ['the money is refunded', { replies: [buildReply('refunded', TODAY)] }],
+  ['the ombudsman has the case', { complainedOn: '2027-01-04', referredOn: TODAY }],
+])('gives no step while %s', (_, overrides) => {
+  expect(getNextStep(buildCaseFile(overrides), TODAY)).toBeNull();
+});
+
+test('asks whether a letter was sent before calling the bank late', () => {
+  const letters = [buildStoredLetter('authorisedTransfer', { firstExportedOn: '2027-01-04' })];
+
+  expect(getNextStep(buildCaseFile({}, { letters }), TODAY)?.kind).toBe('confirmSent');
+});

@@ -1,0 +1,175 @@
+import type { DeadlineRuleId } from '../../content/scamHelp/deadlineRules';
+import type { CalendarDate } from '../../format/calendarDate';
+import { deleteRecord, putRecord, type Change } from '../../storage/changes';
+import type { LocalDatabase } from '../../storage/LocalDatabase';
+import { createRecordId } from '../../storage/recordId';
+import { draftCollection } from '../../storage/useDraftForm';
+import {
+  callCollection,
+  caseCollection,
+  incidentCollection,
+  letterCollection,
+} from './collections';
+import {
+  createIncident,
+  createScamCase,
+  type BankReply,
+  type Incident,
+  type Letter,
+  type ScamCase,
+} from './records';
+import { sortByKey } from './sortByKey';
+
+/** Drafts of one case share a prefix, so that deleting the case deletes them too. */
+export function buildDraftId(caseId: string, formName: string): string {
+  return `scamHelp:${caseId}:${formName}`;
+}
+
+function countCases(database: LocalDatabase, incidentId: string): number {
+  return database.getAll(caseCollection).filter((scamCase) => scamCase.incidentId === incidentId)
+    .length;
+}
+
+function listIncidentDeletions(incidentId: string): Change[] {
+  return [
+    deleteRecord(draftCollection, buildDraftId(incidentId, 'incident')),
+    deleteRecord(incidentCollection, incidentId),
+  ];
+}
+
+export function updateIncident(
+  database: LocalDatabase,
+  incident: Incident,
+  changes: Partial<Incident>,
+): Promise<void> {
+  return database.update(incidentCollection, incident.id, (current = incident) => ({
+    ...current,
+    ...changes,
+  }));
+}
+
+export function setStepCompleted(
+  database: LocalDatabase,
+  incident: Incident,
+  stepId: string,
+  isCompleted: boolean,
+): Promise<void> {
+  return database.update(incidentCollection, incident.id, (current = incident) => {
+    const otherIds = current.completedStepIds.filter((id) => id !== stepId);
+    return { ...current, completedStepIds: isCompleted ? [...otherIds, stepId] : otherIds };
+  });
+}
+
+/** Starts the guide afresh. `previous` is kept only if a case refers to it. */
+export function startIncident(
+  database: LocalDatabase,
+  previous: Incident,
+  now: Date,
+): Promise<void> {
+  return database.write([
+    putRecord(incidentCollection, createIncident(createRecordId(), now)),
+    ...(countCases(database, previous.id) > 0 ? [] : listIncidentDeletions(previous.id)),
+  ]);
+}
+
+/** Stores a case for `guideIncident`, or for a new incident if that one has a case already. */
+export function addCase(
+  database: LocalDatabase,
+  basics: Pick<ScamCase, 'id' | 'method' | 'bank' | 'payments'>,
+  guideIncident: Incident,
+  now: Date,
+): Promise<void> {
+  const incident =
+    countCases(database, guideIncident.id) > 0
+      ? createIncident(createRecordId(), now)
+      : guideIncident;
+  return database.write([
+    putRecord(incidentCollection, incident),
+    putRecord(caseCollection, createScamCase({ ...basics, incidentId: incident.id })),
+  ]);
+}
+
+function changeCase(
+  database: LocalDatabase,
+  caseId: string,
+  getChanges: (current: ScamCase) => Partial<ScamCase>,
+): Promise<void> {
+  return database.update(caseCollection, caseId, (current) => {
+    if (!current) {
+      throw new Error(`caseId "${caseId}" does not match a stored case`);
+    }
+    return { ...current, ...getChanges(current) };
+  });
+}
+
+export function updateCase(
+  database: LocalDatabase,
+  caseId: string,
+  changes: Partial<ScamCase>,
+): Promise<void> {
+  return changeCase(database, caseId, () => changes);
+}
+
+export function deleteCase(database: LocalDatabase, { id, incidentId }: ScamCase): Promise<void> {
+  const deleteChildren = (collection: typeof callCollection | typeof letterCollection) =>
+    database
+      .getAll<{ id: string; caseId: string }>(collection)
+      .filter(({ caseId }) => caseId === id)
+      .map((record) => deleteRecord(collection, record.id));
+  // Restoring a backup can leave two versions of a case with one incident.
+  const isIncidentShared = countCases(database, incidentId) > 1;
+
+  return database.write([
+    ...deleteChildren(callCollection),
+    ...deleteChildren(letterCollection),
+    ...database
+      .getAll(draftCollection)
+      .filter((draft) => draft.id.startsWith(buildDraftId(id, '')))
+      .map((draft) => deleteRecord(draftCollection, draft.id)),
+    ...(isIncidentShared ? [] : listIncidentDeletions(incidentId)),
+    deleteRecord(caseCollection, id),
+  ]);
+}
+
+export function saveReply(
+  database: LocalDatabase,
+  caseId: string,
+  reply: BankReply,
+): Promise<void> {
+  return changeCase(database, caseId, ({ replies }) => {
+    const nextReplies = replies.some(({ id }) => id === reply.id)
+      ? replies.map((other) => (other.id === reply.id ? reply : other))
+      : [...replies, reply];
+    return { replies: sortByKey(nextReplies, ({ repliedOn }) => repliedOn) };
+  });
+}
+
+export function deleteReply(
+  database: LocalDatabase,
+  caseId: string,
+  replyId: string,
+): Promise<void> {
+  return changeCase(database, caseId, ({ replies }) => ({
+    replies: replies.filter(({ id }) => id !== replyId),
+  }));
+}
+
+/** A null `dueOn` resets the deadline to the date that its rule gives. */
+export function setDeadlineOverride(
+  database: LocalDatabase,
+  caseId: string,
+  ruleId: DeadlineRuleId,
+  dueOn: CalendarDate | null,
+): Promise<void> {
+  return changeCase(database, caseId, ({ deadlineOverrides }) => {
+    const { [ruleId]: _previous, ...otherOverrides } = deadlineOverrides;
+    return { deadlineOverrides: dueOn ? { ...otherOverrides, [ruleId]: dueOn } : otherOverrides };
+  });
+}
+
+export function deleteLetter(database: LocalDatabase, { id, caseId, kind }: Letter): Promise<void> {
+  return database.write([
+    deleteRecord(letterCollection, id),
+    deleteRecord(draftCollection, buildDraftId(caseId, kind)),
+  ]);
+}

@@ -1,0 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Pill } from '../../../components/Pill';
+import { Row } from '../../../components/Row';
+import { RowGroup } from '../../../components/RowGroup';
+import { Section } from '../../../components/Section';
+import { REPLY_LABELS } from '../../../content/scamHelp/labels';
+import { LETTER_TITLES } from '../../../content/scamHelp/letters/kinds';
+import { formatAmount } from '../../../features/scamHelp/amount';
+import { useCalls } from '../../../features/scamHelp/hooks';
+import { findLetter, listLetterKinds } from '../../../features/scamHelp/letters';
+import type { CaseFile, Letter } from '../../../features/scamHelp/records';
+import { formatShortDate, formatTimestamp } from '../../../format/calendarDate';
+
+/** The rest of the calls are in the timeline's virtualised list. */
+const RECENT_CALL_COUNT = 3;
+
+export function CallsSection({ caseId }: { caseId: string }) {
+  const { t } = useTranslation('scamHelp', { keyPrefix: 'calls' });
+  const navigation = useNavigation();
+  const calls = useCalls(caseId);
+  return (
+    <Section
+      title={t('title')}
+      action={{
+        label: t('add'),
+        arrow: 'chevron',
+        onPress: () => navigation.navigate('ScamCall', { caseId }),
+      }}
+    >
+      <RowGroup>
+        {calls.length === 0 && (
+          <Row
+            icon="call-outline"
+            tone="neutral"
+            title={t('emptyTitle')}
+            subtitle={t('emptyMessage')}
+          />
+        )}
+        {calls.slice(0, RECENT_CALL_COUNT).map(({ id, contactName, calledAt, reference }) => (
+          <Row
+            key={id}
+            icon="call-outline"
+            title={contactName}
+            subtitle={
+              formatTimestamp(calledAt) + (reference && ` · ${t('reference', { reference })}`)
+            }
+            arrow="chevron"
+            onPress={() => navigation.navigate('ScamCall', { caseId, callId: id })}
+          />
+        ))}
+        {calls.length > RECENT_CALL_COUNT && (
+          <Row
+            title={t('seeAll', { count: calls.length })}
+            titleColor="primary"
+            arrow="chevron"
+            onPress={() => navigation.navigate('ScamTimeline', { caseId, filter: 'calls' })}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function RepliesSection({ file }: { file: CaseFile }) {
+  const { t } = useTranslation('scamHelp', { keyPrefix: 'replies' });
+  const navigation = useNavigation();
+  const { id: caseId, replies } = file.scamCase;
+  return (
+    <Section
+      title={t('title')}
+      action={{
+        label: t('add'),
+        arrow: 'chevron',
+        onPress: () => navigation.navigate('ScamReply', { caseId }),
+      }}
+    >
+      <RowGroup>
+        {replies.length === 0 && (
+          <Row
+            icon="mail-outline"
+            tone="neutral"
+            title={t('emptyTitle')}
+            subtitle={t('emptyMessage')}
+          />
+        )}
+        {[...replies].reverse().map(({ id, kind, repliedOn, refundedPence }) => (
+          <Row
+            key={id}
+            icon="mail-open-outline"
+            title={REPLY_LABELS[kind]}
+            subtitle={
+              formatShortDate(repliedOn) +
+              (refundedPence ? ` · ${formatAmount(refundedPence)}` : '')
+            }
+            arrow="chevron"
+            onPress={() => navigation.navigate('ScamReply', { caseId, replyId: id })}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function LettersSection({ file }: { file: CaseFile }) {
+  const { t } = useTranslation('scamHelp', { keyPrefix: 'letters' });
+  const navigation = useNavigation();
+
+  function describeStatus(letter: Letter | undefined): string {
+    if (letter?.sentOn) {
+      return t('sentOn', { date: formatShortDate(letter.sentOn) });
+    }
+    if (letter?.firstExportedOn) {
+      return t('exportedOn', { date: formatShortDate(letter.firstExportedOn) });
+    }
+    return t(letter ? 'draft' : 'notStarted');
+  }
+
+  return (
+    <Section title={t('title')}>
+      <RowGroup>
+        {listLetterKinds(file).map((kind) => {
+          const letter = findLetter(file, kind);
+          return (
+            <Row
+              key={kind}
+              icon="document-text-outline"
+              title={LETTER_TITLES[kind]}
+              subtitle={describeStatus(letter)}
+              trailing={letter?.sentOn && <Pill label={t('sent')} tone="success" />}
+              arrow="chevron"
+              onPress={() => navigation.navigate('ScamLetter', { caseId: file.scamCase.id, kind })}
+            />
+          );
+        })}
+      </RowGroup>
+    </Section>
+  );
+}

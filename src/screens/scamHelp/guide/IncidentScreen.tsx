@@ -1,0 +1,88 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../../components/Chips';
+import { Field } from '../../../components/Field';
+import { FormChoiceField, FormRadioList, FormTextField } from '../../../components/FormFields';
+import { Stack } from '../../../components/Stack';
+import { SITUATIONS } from '../../../content/scamHelp/guideSteps';
+import { REGIONS } from '../../../content/scamHelp/regions';
+import { usePreferences } from '../../../features/preferences/preferences';
+import { incidentFormSchema } from '../../../features/scamHelp/forms';
+import { toggleSituation } from '../../../features/scamHelp/guide';
+import { useIncident } from '../../../features/scamHelp/hooks';
+import { incidentCollection } from '../../../features/scamHelp/collections';
+import { buildDraftId, updateIncident } from '../../../features/scamHelp/writes';
+import type { ScreenProps } from '../../../routes/navigators';
+import { useDatabase } from '../../../storage/hooks';
+import { useDraftForm } from '../../../storage/useDraftForm';
+import { DraftFormScreen } from '../shared/DraftFormScreen';
+
+const PERSONS = ['me', 'someoneElse'] as const;
+
+export function IncidentScreen({ route }: ScreenProps<'ScamIncident'>) {
+  const { t } = useTranslation('scamHelp');
+  const database = useDatabase();
+  const incident = useIncident(route.params.incidentId);
+  const defaultRegion = usePreferences().region;
+  // An unstored incident gets a new id at each launch, so its draft needs a fixed one.
+  const isStored = database.get(incidentCollection, incident.id) !== undefined;
+  const [draftId] = useState(buildDraftId(isStored ? incident.id : 'new', 'incident'));
+  const draft = useDraftForm({
+    draftId,
+    resolver: zodResolver(incidentFormSchema),
+    defaultValues: {
+      situations: incident.situations,
+      person: incident.personName ? ('someoneElse' as const) : ('me' as const),
+      personName: incident.personName,
+      region: incident.region ?? defaultRegion,
+    },
+  });
+  const { control } = draft.form;
+  const { field: situations } = useController({ control, name: 'situations' });
+  const person = useWatch({ control, name: 'person' });
+
+  return (
+    <DraftFormScreen
+      title={t('incident.title')}
+      draft={draft}
+      onSave={(answers) => updateIncident(database, incident, answers)}
+    >
+      <Field label={t('incident.situationsLabel')}>
+        <Stack direction="row" gap="sm" wrap>
+          {SITUATIONS.map((situation) => (
+            <Chip
+              key={situation}
+              label={t(`situations.${situation}`)}
+              isSelected={situations.value.includes(situation)}
+              onPress={() => situations.onChange(toggleSituation(situations.value, situation))}
+            />
+          ))}
+        </Stack>
+      </Field>
+      <FormRadioList
+        control={control}
+        name="person"
+        label={t('incident.personLabel')}
+        options={PERSONS.map((value) => ({ value, label: t(`incident.persons.${value}`) }))}
+      />
+      {person === 'someoneElse' && (
+        <FormTextField
+          control={control}
+          name="personName"
+          label={t('incident.personName')}
+          hint={t('incident.personNameHint')}
+          autoCapitalize="words"
+        />
+      )}
+      <FormChoiceField
+        control={control}
+        name="region"
+        label={t(`incident.regionLabel.${person}`)}
+        hint={t('incident.regionHint')}
+        options={REGIONS.map((value) => ({ value, label: t(`regions.${value}`) }))}
+      />
+    </DraftFormScreen>
+  );
+}

@@ -1,0 +1,5 @@
+export const AMOUNT_INPUT_PROPS = {
+  prefix: '£',
+  inputMode: 'decimal',
+  autoCorrect: false,
+} as const;
