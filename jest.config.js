@@ -13,6 +13,7 @@ function createPhoneProject(displayName, platform, testMatch) {
     testMatch,
     transformIgnorePatterns,
     moduleNameMapper: { '\\.svg$': '<rootDir>/test/support/SvgMock.tsx' },
+    globalSetup: '<rootDir>/test/support/buildServerOnce.ts',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.ts'],
   };

@@ -2,7 +2,7 @@ import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { createApiClient, unwrapResponse, type ApiClient } from '../../src/api/client';
+import { createApiClient, type ApiClient } from '../../src/api/client';
 import type { Schemas } from '../../src/api/types';
 import { DevConsole } from './DevConsole';
 
@@ -56,18 +56,13 @@ export class TestServer {
     await once(this.child, 'close');
   }
 
-  /** Signs `email` in through the API, which creates its account. */
+  /** Creates a session for `email`, and its account if it has none. */
   async signIn(email: string): Promise<TestAccount> {
-    const anonymousApi = this.createClient(null);
-    await unwrapResponse(anonymousApi.POST('/auth/code', { body: { email } }));
-    const code = await this.console.getLatestCode(email);
-    const signIn = await unwrapResponse(
-      anonymousApi.POST('/auth/verify', { body: { email, code } }),
-    );
+    const signIn: Schemas['SignIn'] = await this.console.post('/sessions', { email });
     return { ...signIn, api: this.createClient(signIn.token) };
   }
 
-  private createClient(token: string | null): ApiClient {
+  private createClient(token: string): ApiClient {
     return createApiClient(
       { apiUrl: this.apiUrl, fetch: (request, options) => fetch(request, options) },
       { getToken: () => token, onTokenRefused: () => undefined },

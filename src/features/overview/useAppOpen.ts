@@ -4,7 +4,9 @@ import { unwrapResponse } from '../../api/client';
 import { useServices } from '../../platform/ServicesContext';
 import { useIsOffline } from '../../platform/useIsOffline';
 import { useOnForeground } from '../../platform/useOnForeground';
+import { useDatabase } from '../../storage/hooks';
 import { useSession } from '../session/hooks';
+import { saveResumeNotice } from '../watch/resumeNotice';
 import { useRefreshOverview } from './useOverview';
 
 /**
@@ -13,6 +15,7 @@ import { useRefreshOverview } from './useOverview';
  */
 export function useAppOpen(): void {
   const { appState, notifications } = useServices();
+  const database = useDatabase();
   const session = useSession();
   const isOffline = useIsOffline();
   const refreshOverview = useRefreshOverview();
@@ -23,9 +26,12 @@ export function useAppOpen(): void {
       if (previousToken === null || appState.getStatus() === 'background') {
         return;
       }
-      const { token } = await unwrapResponse(session.api.POST('/session/app-open'));
+      const { token, wasInactive } = await unwrapResponse(session.api.POST('/session/app-open'));
       if (session.token === previousToken) {
         await session.saveToken(token);
+      }
+      if (wasInactive) {
+        await saveResumeNotice(database);
       }
     },
     onSettled: refreshOverview,

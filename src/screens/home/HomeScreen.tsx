@@ -2,10 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { Wordmark } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
+import { countNewAlerts } from '../../features/breaches/alerts';
 import { useOverview } from '../../features/overview/useOverview';
 import { useIsSignedIn } from '../../features/session/hooks';
 import type { TabScreenProps } from '../../routes/navigators';
 import { PeopleRows } from '../shared/PeopleRows';
+import { WatchNotices } from '../watch/WatchNotices';
+import { WatchStatusRow } from '../watch/WatchStatusRow';
 import { ConnectionNotice, UnreadableRecordsNotice } from './HomeNotices';
 import { QuickActions } from './QuickActions';
 
@@ -13,7 +16,6 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const { t } = useTranslation('home');
   const { data: overview, refetch } = useOverview();
   const isSignedIn = useIsSignedIn();
-  const newAlertCount = overview?.alerts.filter((alert) => alert.state === 'new').length;
 
   return (
     <Screen
@@ -24,7 +26,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
           <IconButton
             icon="notifications-outline"
             label={t('alerts')}
-            badgeCount={newAlertCount}
+            badgeCount={countNewAlerts(overview)}
             onPress={() => navigation.navigate('Alerts')}
           />
           <IconButton
@@ -37,6 +39,8 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
     >
       <UnreadableRecordsNotice />
       <ConnectionNotice />
+      <WatchNotices />
+      <WatchStatusRow />
       <QuickActions />
       <PeopleRows />
     </Screen>

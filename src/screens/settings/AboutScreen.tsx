@@ -16,7 +16,7 @@ import { useLinks } from '../shared/useLinks';
 const LIMITS = [
   { key: 'protection', icon: 'ban-outline' },
   { key: 'acting', icon: 'hand-left-outline' },
-  { key: 'predicting', icon: 'scale-outline' },
+  { key: 'predicting', icon: 'telescope-outline' },
   { key: 'proof', icon: 'help-circle-outline' },
 ] as const satisfies { key: string; icon: IconName }[];
 
