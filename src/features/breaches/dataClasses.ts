@@ -12,7 +12,7 @@ const CATEGORY_PATTERNS = [
   ['accountRecovery', /security questions|password (hints|strengths)|maiden|recovery email/i],
   [
     'privateLife',
-    /health|hiv|disabilit|sexual|drug|religio|ethnic|races|castes|political|messages|chat logs|ai prompts|browsing hist|audio rec|^photos/i,
+    /health|\bhiv\b|disabilit|sexual|drug|religio|ethnic|\braces|castes|political|messages|chat logs|ai prompts|browsing hist|audio rec|^photos/i,
   ],
   [
     'financial',

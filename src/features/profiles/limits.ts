@@ -1,5 +1,5 @@
 import type { Schemas } from '../../api/types';
-import { getEmails, type Profile } from './profiles';
+import { getEmails, isOwnProfile, type Profile } from './profiles';
 
 export const FREE_PROFILE_LIMIT = 6;
 export const EMAIL_LIMIT = 3;
@@ -9,7 +9,8 @@ export interface ProfileAllowance {
   limit: number;
   /** True if `limit` is the seat count of the plan that the user organises. */
   isPlanLimit: boolean;
-  isFull: boolean;
+  canAddOwn: boolean;
+  canAddManaged: boolean;
 }
 
 /** Returns the seats of the people who joined the user's plan from their own phones. */
@@ -27,10 +28,15 @@ export function getProfileAllowance(
   overview: Schemas['Overview'] | undefined,
 ): ProfileAllowance {
   const subscription = overview?.subscription;
-  const usedCount = profiles.length + getMemberSeats(overview).length;
   const limit = overview?.profileLimit ?? FREE_PROFILE_LIMIT;
   const isPlanLimit = subscription?.role === 'organiser' && subscription.status !== 'expired';
-  return { usedCount, limit, isPlanLimit, isFull: usedCount >= limit };
+  const hasOwnProfile = profiles.some(isOwnProfile);
+  // An organiser holds a seat even before they have a profile.
+  const reservedCount = isPlanLimit && !hasOwnProfile ? 1 : 0;
+  const usedCount = profiles.length + reservedCount + getMemberSeats(overview).length;
+  const canAddManaged = usedCount < limit;
+  const canAddOwn = !hasOwnProfile && (isPlanLimit || canAddManaged);
+  return { usedCount, limit, isPlanLimit, canAddOwn, canAddManaged };
 }
 
 export function hasEmailCapacity(profile: Profile): boolean {

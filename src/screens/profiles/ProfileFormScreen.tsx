@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { profileFormSchema, type ProfileFormValues } from '../../features/profiles/forms';
 import { useSaveProfile } from '../../features/profiles/mutations';
 import { isOwnProfile, type Profile } from '../../features/profiles/profiles';
-import { useProfile, useProfiles } from '../../features/profiles/useProfiles';
+import { useProfile } from '../../features/profiles/useProfiles';
 import { useRequireSignIn } from '../../features/session/useRequireSignIn';
 import type { ScreenProps } from '../../routes/navigators';
 import { useDraftForm } from '../../storage/useDraftForm';
@@ -30,10 +30,9 @@ export function ProfileFormScreen({ navigation, route }: ScreenProps<'ProfileFor
   const { t } = useTranslation('profiles', { keyPrefix: 'form' });
   const { profileId, isAddingEmail } = route.params ?? {};
   const profile = useProfile(profileId);
-  const profiles = useProfiles();
-  // Fixed on opening, so that the form does not change shape as the own profile is saved.
-  const [canBeOwn] = useState(profile === undefined && !profiles.some(isOwnProfile));
   const { allowance, showPlanPrompt } = useProfileActions();
+  // Fixed on opening, so that the form does not change shape as the own profile is saved.
+  const [canBeOwn] = useState(profile === undefined && allowance.canAddOwn);
   const requireSignIn = useRequireSignIn();
   const saving = useSaveProfile(profile);
   const { form, deleteDraft } = useDraftForm({
@@ -54,7 +53,8 @@ export function ProfileFormScreen({ navigation, route }: ScreenProps<'ProfileFor
   }
 
   const submit = form.handleSubmit(async (values) => {
-    if (profile === undefined && allowance.isFull) {
+    const hasCapacity = values.owner === 'self' ? allowance.canAddOwn : allowance.canAddManaged;
+    if (profile === undefined && !hasCapacity) {
       await showPlanPrompt();
     } else if (profile?.registration === undefined || (await requireSignIn())) {
       saving.mutate(values, { onSuccess: leaveForm });

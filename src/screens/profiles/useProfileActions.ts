@@ -35,10 +35,10 @@ export function useProfileActions() {
   }
 
   function addProfile(): void {
-    if (allowance.isFull) {
-      void showPlanPrompt();
-    } else {
+    if (allowance.canAddOwn || allowance.canAddManaged) {
       navigation.navigate('ProfileForm');
+    } else {
+      void showPlanPrompt();
     }
   }
 
