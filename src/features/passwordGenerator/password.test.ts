@@ -41,10 +41,10 @@ test('contains exactly the selected character sets', () => {
   });
 });
 
-describe('distribution of 3,000 passwords', () => {
-  const fillRandomBytes = createSeededRandom(1);
-  const passwords = Array.from({ length: 3000 }, () =>
-    generatePassword({ length: 12, characterSets: CHARACTER_SET_NAMES }, fillRandomBytes),
+describe('distribution of 1,000 passwords from each of 10 seeds', () => {
+  const options = { length: 12, characterSets: CHARACTER_SET_NAMES };
+  const passwords = Array.from({ length: 10 }, (_, index) => createSeededRandom(index + 1)).flatMap(
+    (source) => Array.from({ length: 1000 }, () => generatePassword(options, source)),
   );
 
   // Each limit is the critical value at p = 0.001 for the degrees of freedom.

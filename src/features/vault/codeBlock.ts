@@ -7,7 +7,7 @@ export interface CodeBlock {
 const MIN_CODE_LENGTH = 6;
 
 /** List numbers ("1.", "2)"), bullets, tabs, runs of spaces and list punctuation. */
-const CELL_SEPARATOR = /(?:^|\s)(?:\d{1,2}[.):]|[-*•·□☐]|\[ ?\])(?=\s)|\s{2,}|[\t,;|]/;
+const CELL_SEPARATOR = /(?:^|[\s,;|]+)(?:\d{1,2}[.):]|[-*•·□☐]|\[ ?\])(?=\s)|\s{2,}|[\t,;|]/;
 const CODE_CHARACTERS = /^[A-Za-z0-9]+(?:[-_][A-Za-z0-9]+)*$/;
 const CAPITALIZED_WORD = /^[A-Z][a-z-]+$/;
 

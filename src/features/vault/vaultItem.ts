@@ -72,3 +72,8 @@ export function setCodeUsed(item: VaultItem, value: string, isUsed: boolean): Va
   const codes = item.codes.map((code) => (code.value === value ? { value, isUsed } : code));
   return { ...item, codes };
 }
+
+/** Returns whether a quarter or less of an item's codes are unused. */
+export function isRunningLow(unusedCodeCount: number, codeCount: number): boolean {
+  return unusedCodeCount <= codeCount / 4;
+}
