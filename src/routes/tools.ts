@@ -1,4 +1,18 @@
 export type ToolsRoutes = {
+  PasswordGenerator: undefined;
+  Vault: undefined;
+  Estate: undefined;
+  EstateEntryForm: { entryId: string } | undefined;
+  TrustedContact: { contactId: string };
+  TrustedContactForm: { contactId: string } | undefined;
+  LegacyGuides: undefined;
   Backup: undefined;
   Restore: undefined;
+};
+
+/** The stack inside the Vault route. Its screens share one lock. */
+export type VaultRoutes = {
+  VaultList: undefined;
+  VaultItem: { itemId: string };
+  VaultItemForm: { itemId: string } | undefined;
 };

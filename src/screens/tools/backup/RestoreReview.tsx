@@ -1,0 +1,83 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { HeroCard } from '../../../components/HeroCard';
+import type { IconName } from '../../../components/Icon';
+import { Row } from '../../../components/Row';
+import { RowGroup } from '../../../components/RowGroup';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import {
+  getBackupEntries,
+  restoreBackup,
+  type OpenedBackup,
+  type RestoreSummary,
+} from '../../../features/backup/restoreBackup';
+import { estateEntryCollection } from '../../../features/estate/collections';
+import { caseCollection } from '../../../features/scamHelp/collections';
+import { vaultItemCollection } from '../../../features/vault/collections';
+import { formatTimestamp } from '../../../format/calendarDate';
+import { useServices } from '../../../platform/ServicesContext';
+import { useDatabase } from '../../../storage/hooks';
+import { ErrorBanner } from '../../shared/errorViews';
+import { HeroHeading } from '../HeroHeading';
+
+interface RestoreReviewProps {
+  backup: OpenedBackup;
+  onRestored: (summary: RestoreSummary) => void;
+  onBack: () => void;
+}
+
+/** Lists what `backup` holds, and restores it on request. */
+export function RestoreReview({ backup, onRestored, onBack }: RestoreReviewProps) {
+  const { t } = useTranslation('tools', { keyPrefix: 'restore' });
+  const { secureStore } = useServices();
+  const database = useDatabase();
+  const restoring = useMutation({
+    mutationFn: () => restoreBackup(database, secureStore, backup),
+    onSuccess: onRestored,
+    // The cache would otherwise keep `backup`, and its keys, after this screen closes.
+    gcTime: 0,
+  });
+
+  const caseCount = getBackupEntries(backup, caseCollection).length;
+  const vaultCount = getBackupEntries(backup, vaultItemCollection).length;
+  const estateCount = getBackupEntries(backup, estateEntryCollection).length;
+  const otherCount = backup.entries.length - caseCount - vaultCount - estateCount;
+
+  return (
+    <Screen
+      title={t('title')}
+      onBack={onBack}
+      footer={
+        <Button label={t('confirm')} isLoading={restoring.isPending} onPress={restoring.mutate} />
+      }
+    >
+      <HeroCard>
+        <HeroHeading
+          icon="archive"
+          title={t('ready')}
+          message={t('madeOn', { date: formatTimestamp(backup.createdAt) })}
+        />
+      </HeroCard>
+      <ErrorBanner error={restoring.error} />
+      <Section title={t('contents')}>
+        <RowGroup>
+          <CountRow icon="help-buoy-outline" title={t('counts.cases')} count={caseCount} />
+          <CountRow icon="lock-closed-outline" title={t('counts.vault')} count={vaultCount} />
+          <CountRow icon="albums-outline" title={t('counts.estate')} count={estateCount} />
+          <CountRow icon="documents-outline" title={t('counts.other')} count={otherCount} />
+        </RowGroup>
+      </Section>
+      <Banner message={t('mergeNote')} />
+    </Screen>
+  );
+}
+
+function CountRow({ count, ...content }: { icon: IconName; title: string; count: number }) {
+  return (
+    <Row {...content} trailing={<Text variant="section">{count.toLocaleString('en-GB')}</Text>} />
+  );
+}
