@@ -1,0 +1,123 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { HotlineRow } from '../../components/HotlineRow';
+import { Row } from '../../components/Row';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { VerdictPanel } from '../../components/VerdictPanel';
+import { FCA_HELPLINE_NUMBER } from '../../content/firmCheck/fca';
+import { useCheckResult } from '../../features/firmCheck/queries';
+import type { CheckRequest, CheckResult } from '../../features/firmCheck/types';
+import { useHistoryEntry } from '../../features/firmCheck/useHistoryEntry';
+import {
+  describeVerdict,
+  formatFirmNumber,
+  getCheckedName,
+  hasFinding,
+} from '../../features/firmCheck/wording';
+import { ErrorBanner } from '../shared/errorViews';
+import { useLinks } from '../shared/useLinks';
+import { Findings } from './Findings';
+import { QueryPlaceholder } from './QueryPlaceholder';
+import { RegisterDetails } from './RegisterDetails';
+import { SourceRows } from './SourceRows';
+import { WarningRow } from './WarningRow';
+
+const MAX_WARNING_ROW_COUNT = 5;
+
+interface CheckResultViewProps {
+  request: CheckRequest;
+  initialResult?: CheckResult;
+}
+
+/** The whole screen of a firm or domain result, in each of its states. */
+export function CheckResultView({ request, initialResult }: CheckResultViewProps) {
+  const { t } = useTranslation(['firmCheck', 'common']);
+  const navigation = useNavigation();
+  const check = useCheckResult(request, initialResult);
+  const result = check.data;
+  const historyError = useHistoryEntry(request, result);
+  const isDomainCheck = 'domain' in request;
+  const title = t(isDomainCheck ? 'domain.title' : 'result.title');
+
+  if (result === undefined) {
+    return (
+      <Screen title={title}>
+        <QueryPlaceholder query={check} />
+      </Screen>
+    );
+  }
+
+  const verdict = describeVerdict(result);
+  const footer = result.isRetryable ? (
+    <>
+      <ErrorBanner error={check.error} />
+      <Button label={t('common:retry')} onPress={check.refetch} isLoading={check.isFetching} />
+    </>
+  ) : (
+    result.verdict === 'unknown' &&
+    hasFinding(result, 'contactNotGiven') && (
+      <Button label={t('result.addContact')} onPress={navigation.goBack} />
+    )
+  );
+
+  return (
+    <Screen title={title} footer={footer}>
+      <VerdictPanel tone={verdict.tone} title={verdict.title} message={verdict.detail} />
+      <Stack gap="none">
+        <Text role="heading" variant="title">
+          {getCheckedName(request, result)}
+        </Text>
+        {!isDomainCheck && (
+          <FirmNumber number={formatFirmNumber(result.registeredFirm ?? request)} />
+        )}
+      </Stack>
+      <Findings result={result} />
+      <RegisterDetails result={result} />
+      {result.warnings.length > 0 && (
+        <Section title={t('result.warnings')}>
+          <RowGroup>
+            {result.warnings.slice(0, MAX_WARNING_ROW_COUNT).map((warning, index) => (
+              <WarningRow key={index} warning={warning} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      <SourceRows result={result} />
+      <HelpRows />
+      <Text variant="secondary">{t(isDomainCheck ? 'result.domainCredit' : 'result.credit')}</Text>
+      <ErrorBanner error={historyError} />
+    </Screen>
+  );
+}
+
+function FirmNumber({ number }: { number?: string }) {
+  return number ? <Text variant="secondary">{number}</Text> : null;
+}
+
+function HelpRows() {
+  const { t } = useTranslation('firmCheck', { keyPrefix: 'result' });
+  const navigation = useNavigation();
+  const { callNumber } = useLinks();
+  return (
+    <Section title={t('help')}>
+      <RowGroup>
+        <Row
+          icon="help-buoy-outline"
+          title={t('alreadyPaid')}
+          arrow="chevron"
+          onPress={() => navigation.navigate('Tabs', { screen: 'ScamHelp' }, { pop: true })}
+        />
+        <HotlineRow
+          title={t('helpline')}
+          phoneNumber={FCA_HELPLINE_NUMBER}
+          onCall={() => callNumber(FCA_HELPLINE_NUMBER)}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
