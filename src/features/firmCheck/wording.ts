@@ -118,6 +118,12 @@ export function describeSource(source: SourceResult, { findings }: CheckResult):
       ({ source: name, subject }) =>
         name === source.source && (source.domain === undefined || subject === source.domain),
     );
+  const hasMismatch = findings.some(
+    (other) => other.severity === 'danger' && !isRecordFinding(other),
+  );
+  if (finding?.code === 'firmAuthorised' && hasMismatch) {
+    return { tone: 'danger', title, detail: t('authorisedWithMismatch') };
+  }
   if (finding && !isUnanswered(source)) {
     return { tone: SEVERITY_TONES[finding.severity], title, detail: summarizeFinding(finding) };
   }
