@@ -1,7 +1,21 @@
 package main
 
-import "context"
+import (
+	"context"
 
-func (c *console) setUpFirms(context.Context) error {
-	return nil
+	"hearthwatch/server/internal/api"
+	"hearthwatch/server/internal/firm"
+)
+
+func (c *console) setUpFirms(ctx context.Context) error {
+	sources := c.fakes.Firms
+	for name, setFailure := range map[api.FirmSourceName]func(error){
+		api.FirmSourceNameWarningList:    sources.WarningList.SetFailure,
+		api.FirmSourceNameFcaRegister:    sources.Register.SetFailure,
+		api.FirmSourceNameCompaniesHouse: sources.Companies.SetFailure,
+		api.FirmSourceNameDomainRegistry: sources.Domains.SetFailure,
+	} {
+		c.addProvider(string(name), func(isTimingOut bool) { setFailure(getTimeoutError(isTimingOut)) })
+	}
+	return c.app.Scheduler.RunJob(ctx, firm.PollJobName)
 }

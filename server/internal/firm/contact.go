@@ -1,16 +1,10 @@
 package firm
 
 import (
-	"errors"
 	"net/mail"
 	"regexp"
 	"slices"
 	"strings"
-)
-
-var (
-	errInvalidEmail = errors.New("email is not a single mailbox address")
-	errInvalidPhone = errors.New("phone is not a number of 9 to 15 digits")
 )
 
 var (

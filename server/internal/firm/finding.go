@@ -129,12 +129,3 @@ func classifyDomainAge(ageDays int) api.FirmFindingCode {
 		return api.FirmFindingCodeDomainEstablished
 	}
 }
-
-// toOptional returns nil for the zero value.
-func toOptional[Value comparable](value Value) *Value {
-	var zero Value
-	if value == zero {
-		return nil
-	}
-	return &value
-}

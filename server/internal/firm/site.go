@@ -1,7 +1,6 @@
 package firm
 
 import (
-	"errors"
 	"net/netip"
 	"net/url"
 	"regexp"
@@ -12,8 +11,6 @@ import (
 	"golang.org/x/net/idna"
 	"golang.org/x/net/publicsuffix"
 )
-
-var errInvalidWebsite = errors.New("website is not an HTTP URL or a domain name")
 
 var (
 	webSchemePattern    = regexp.MustCompile(`(?i)^h(tt|xx)ps?:/*`)
@@ -105,15 +102,18 @@ func getProfilePath(link *url.URL) string {
 	return path
 }
 
-// trimPastedText removes invisible formatting characters, and surrounding space, quotes and brackets.
+// trimPastedText removes invisible characters, and surrounding space, quotes and brackets.
 func trimPastedText(text string) string {
-	visibleText := strings.Map(func(character rune) rune {
+	return strings.TrimFunc(removeInvisibleCharacters(text), func(character rune) bool {
+		return unicode.IsSpace(character) || strings.ContainsRune(`"'‘’“”<>()`, character)
+	})
+}
+
+func removeInvisibleCharacters(text string) string {
+	return strings.Map(func(character rune) rune {
 		if unicode.Is(unicode.Cf, character) {
 			return -1
 		}
 		return character
 	}, text)
-	return strings.TrimFunc(visibleText, func(character rune) bool {
-		return unicode.IsSpace(character) || strings.ContainsRune(`"'‘’“”<>()`, character)
-	})
 }

@@ -1,6 +1,3 @@
-// Package firm checks firms and domains against the FCA warning list, the FCA
-// register, Companies House and domain registries. It never sends a request to
-// a website that it checks.
 package firm
 
 import (
@@ -43,15 +40,6 @@ type WarningFeed interface {
 // WarningArchive searches the titles of FCA warnings, including those that predate the stored feed.
 type WarningArchive interface {
 	SearchWarnings(ctx context.Context, query string) (Page[Warning], error)
-}
-
-// Sources holds the providers that a check asks.
-type Sources struct {
-	Register       FirmSource
-	Companies      FirmSource
-	Domains        DomainSource
-	WarningFeed    WarningFeed
-	WarningArchive WarningArchive
 }
 
 // Page is the result of a search. Callers must not modify Items, which a source may cache.

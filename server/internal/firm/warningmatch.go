@@ -9,12 +9,17 @@ import (
 
 // listMatchKeys returns the keys of every warning that could concern the subject.
 func (s subject) listMatchKeys() []string {
-	return append(s.contact.listMatchKeys(), nameKeyPrefix+getNameKey(s.name), referenceKeyPrefix+s.referenceNumber)
+	return append(s.contact.listMatchKeys(), s.getNameMatchKey(), referenceKeyPrefix+s.referenceNumber)
+}
+
+// getNameMatchKey uses the first alias, because the name of a picked warning is its whole title.
+func (s subject) getNameMatchKey() string {
+	return nameKeyPrefix + getNameKey(splitAliases(s.name)[0])
 }
 
 // sharesName reports whether one of the warning's aliases is the subject's name.
 func (s subject) sharesName(warning Warning) bool {
-	return slices.Contains(warning.listMatchKeys(), nameKeyPrefix+getNameKey(s.name))
+	return slices.Contains(warning.listMatchKeys(), s.getNameMatchKey())
 }
 
 // isNamedBy reports whether warning is about the subject, whatever the registers say.
@@ -27,7 +32,7 @@ func (s subject) isNamedBy(warning Warning) bool {
 	if !s.isFirm() || s.referenceNumber != "" || s.companyNumber != "" {
 		return false
 	}
-	return strings.EqualFold(s.name, warning.Title) || (!warning.IsClone && s.sharesName(warning))
+	return strings.EqualFold(s.name, cleanName(warning.Title)) || (!warning.IsClone && s.sharesName(warning))
 }
 
 // classifyWarning returns the finding that warning gives, if it concerns the subject.
