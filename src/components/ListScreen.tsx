@@ -6,6 +6,8 @@ import { ScreenFrame, useContentPadding, type ScreenFrameProps } from './ScreenF
 import { Stack } from './Stack';
 import { useRefreshControl } from './useRefreshControl';
 
+const WINDOW_HEIGHT_IN_SCREENS = 5;
+
 interface ListScreenProps<Item> extends Omit<ScreenFrameProps, 'children'> {
   items: readonly Item[];
   getKey: (item: Item) => string;
@@ -35,6 +37,7 @@ export function ListScreen<Item>({
     <ScreenFrame {...frameProps}>
       <FlatList
         data={items}
+        windowSize={WINDOW_HEIGHT_IN_SCREENS}
         keyExtractor={getKey}
         renderItem={({ item, index }) => (
           <RowGroupCell isFirst={index === 0} isLast={index === items.length - 1}>

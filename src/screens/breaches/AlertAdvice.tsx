@@ -47,7 +47,7 @@ export function ResponsePack({ alert }: { alert: AlertDetail }) {
 
   function openGuide({ guideId }: Advice): void {
     if (guideId === 'identityKit') {
-      navigation.navigate('IdentityKit');
+      navigation.navigate('IdentityKit', profileId === undefined ? undefined : { profileId });
     } else {
       navigation.navigate('ActionGuide', { guideId, profileId });
     }
