@@ -16,9 +16,9 @@ CREATE TABLE store_purchases (
     is_replaced           boolean NOT NULL,
     needs_acknowledgement boolean NOT NULL,
     verified_at           timestamptz NOT NULL,
-    created_at            timestamptz NOT NULL,
-    UNIQUE (store, external_id)
+    created_at            timestamptz NOT NULL
 );
+CREATE UNIQUE INDEX ON store_purchases (store, external_id) WHERE external_id <> '';
 CREATE INDEX ON store_purchases (user_id);
 
 CREATE TABLE subscriptions (

@@ -14,6 +14,7 @@ type StorePurchase struct {
 	UserID *uuid.UUID
 	Store  api.Store
 	// ExternalID is Apple's originalTransactionId or Google's purchase token.
+	// It is empty once the purchase has moved to another account's row.
 	ExternalID           string
 	IsSandbox            bool
 	Tier                 api.SubscriptionTier

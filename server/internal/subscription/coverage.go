@@ -67,24 +67,6 @@ func GetCoverage(db *gorm.DB, profileID uuid.UUID, now time.Time) (Coverage, err
 
 // HasOwnSeat reports whether userID has a seat on any plan, active or not.
 func HasOwnSeat(db *gorm.DB, userID uuid.UUID) (bool, error) {
-	var seatCount int64
-	if err := db.Model(&model.Membership{}).Where("user_id = ? AND profile_id IS NULL", userID).Count(&seatCount).Error; err != nil {
-		return false, fmt.Errorf("count seats of user %s: %w", userID, err)
-	}
-	return seatCount > 0, nil
-}
-
-// SeatNewProfile is called in the transaction that registers a managed profile, with its user locked.
-// It gives the profile a free seat if that user organises an active plan.
-func SeatNewProfile(tx *gorm.DB, profile model.Profile, now time.Time) error {
-	err := tx.Exec(`
-		WITH plan AS (SELECT * FROM subscriptions WHERE organiser_user_id = @userID AND access_ends_at > @now FOR NO KEY UPDATE)
-		INSERT INTO memberships (subscription_id, user_id, profile_id, role, joined_at)
-		SELECT id, @userID, @profileID, 'managed', @now FROM plan
-		WHERE seat_count > (SELECT count(*) FROM memberships WHERE subscription_id = plan.id)`,
-		map[string]any{"userID": profile.UserID, "profileID": profile.ID, "now": now}).Error
-	if err != nil {
-		return fmt.Errorf("seat profile %s: %w", profile.ID, err)
-	}
-	return nil
+	seat, err := findOwnSeat(db, userID)
+	return seat.ID != uuid.Nil, err
 }
