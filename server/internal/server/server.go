@@ -77,7 +77,7 @@ func New(dependencies Dependencies) (*Server, error) {
 		subscriptionOperations: subscriptionService,
 		profileOperations:      profile.New(shared),
 		breachOperations:       breachService,
-		watchOperations:        watch.New(shared, breachService, subscriptionService, dependencies.Watch),
+		watchOperations:        watch.New(shared, breachService, dependencies.Watch),
 		overviewOperations:     overview.New(shared),
 		firmOperations:         firm.New(shared, dependencies.Firm),
 		householdOperations:    householdService,

@@ -58,10 +58,6 @@ func (s *Service) runSweepJob(ctx context.Context) error {
 // last changed. Its steps are independent, so a provider outage does not hold back reminders.
 func (s *Service) runSweep(ctx context.Context, dueBefore time.Time) error {
 	return database.WithAdvisoryLock(ctx, s.core.DB, sweepLockName, func() error {
-		// Renewals are read first, because they decide who is covered.
-		if err := s.subscriptions.RefreshDuePurchases(ctx); err != nil {
-			s.core.Logger.WarnContext(ctx, "purchases were not refreshed", "error", err)
-		}
 		run := &sweep{Service: s, id: uuid.New()}
 		return errors.Join(
 			s.queueNotices(ctx, run.id),
