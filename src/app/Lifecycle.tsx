@@ -1,5 +1,7 @@
 import { useIncomingMessages } from '../features/messageCheck/useIncomingMessages';
 import { useAppOpen } from '../features/overview/useAppOpen';
+import { useUnfinishedPurchases } from '../features/plan/useUnfinishedPurchases';
+import { useDeadlineReminders } from '../features/scamHelp/useDeadlineReminders';
 import { useWatchLifecycle } from '../features/watch/useWatchLifecycle';
 
 /** Runs the work that belongs to no screen. It mounts once navigation is ready. */
@@ -7,5 +9,7 @@ export function Lifecycle() {
   useAppOpen();
   useWatchLifecycle();
   useIncomingMessages();
+  useUnfinishedPurchases();
+  useDeadlineReminders();
   return null;
 }

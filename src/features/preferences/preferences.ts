@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
+import { REGIONS } from '../../content/scamHelp/regions';
 import { defineCollection } from '../../storage/collection';
 import { useDatabase, useRecord } from '../../storage/hooks';
 import type { LocalDatabase } from '../../storage/LocalDatabase';
 
-export const REGIONS = ['england', 'wales', 'scotland', 'northernIreland'] as const;
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 const PREFERENCES_ID = 'preferences';

@@ -6,7 +6,9 @@ import { countNewAlerts } from '../../features/breaches/alerts';
 import { useOverview } from '../../features/overview/useOverview';
 import { useIsSignedIn } from '../../features/session/hooks';
 import type { TabScreenProps } from '../../routes/navigators';
+import { NextDeadlineSection } from '../scamHelp/NextDeadlineSection';
 import { PeopleRows } from '../shared/PeopleRows';
+import { BackupReminder } from '../tools/backup/BackupReminder';
 import { WatchNotices } from '../watch/WatchNotices';
 import { WatchStatusRow } from '../watch/WatchStatusRow';
 import { ConnectionNotice, UnreadableRecordsNotice } from './HomeNotices';
@@ -41,6 +43,8 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
       <ConnectionNotice />
       <WatchNotices />
       <WatchStatusRow />
+      <BackupReminder />
+      <NextDeadlineSection />
       <QuickActions />
       <PeopleRows />
     </Screen>

@@ -4,10 +4,10 @@ import { ChoiceSheet } from '../../components/ChoiceField';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
+import { REGIONS } from '../../content/scamHelp/regions';
 import { useSaveRegion } from '../../features/account/useAccountActions';
 import {
   APPEARANCES,
-  REGIONS,
   usePreferences,
   useUpdatePreferences,
 } from '../../features/preferences/preferences';

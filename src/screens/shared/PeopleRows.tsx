@@ -9,6 +9,7 @@ import { useProfiles } from '../../features/profiles/useProfiles';
 /** The entries to Profiles, Household and Plan, on Home and in Settings. */
 export function PeopleRows() {
   const { t } = useTranslation('home', { keyPrefix: 'people' });
+  const { t: tPlan } = useTranslation('plan');
   const navigation = useNavigation();
   const profiles = useProfiles();
   const subscription = useOverview().data?.subscription;
@@ -41,7 +42,11 @@ export function PeopleRows() {
         <Row
           icon="ribbon-outline"
           title={t('plan')}
-          subtitle={subscription ? undefined : t('planEmpty')}
+          subtitle={
+            subscription && subscription.status !== 'expired'
+              ? tPlan('planName', { tier: tPlan(`tiers.${subscription.tier}`) })
+              : t('planEmpty')
+          }
           arrow="chevron"
           onPress={() => navigation.navigate('Plan')}
         />
