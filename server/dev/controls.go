@@ -13,6 +13,7 @@ import (
 	"hearthwatch/server/internal/clock"
 	"hearthwatch/server/internal/emailaddress"
 	"hearthwatch/server/internal/model"
+	"hearthwatch/server/internal/subscription"
 	"hearthwatch/server/internal/watch"
 	"hearthwatch/server/test/fixture"
 )
@@ -82,7 +83,7 @@ func (c *console) runJob(ctx context.Context, values input) (any, error) {
 	return nil, fixture.WaitForQueue(ctx, c.app)
 }
 
-func (c *console) advanceClock(_ context.Context, values input) (any, error) {
+func (c *console) advanceClock(ctx context.Context, values input) (any, error) {
 	var total time.Duration
 	for name, unit := range map[string]time.Duration{"days": clock.Day, "minutes": time.Minute} {
 		count, err := strconv.ParseUint(values[name], 10, 16)
@@ -92,6 +93,10 @@ func (c *console) advanceClock(_ context.Context, values input) (any, error) {
 		total += time.Duration(count) * unit
 	}
 	c.fakes.Clock.Advance(total)
+	// Plans would have renewed during the skipped time.
+	if err := c.app.Scheduler.RunJob(ctx, subscription.RefreshJob); err != nil {
+		c.app.Logger.WarnContext(ctx, "purchases were not refreshed", "error", err)
+	}
 	return gin.H{"now": c.fakes.Clock.Now()}, nil
 }
 

@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
+	"slices"
 	"strings"
 	"time"
 
@@ -138,45 +139,43 @@ func parseProfile(userID, profileID uuid.UUID, input api.ProfileInput) (model.Pr
 }
 
 func insertProfile(tx *gorm.DB, profile model.Profile, now time.Time) error {
-	if !profile.Managed {
-		err := tx.Create(&profile).Error
-		if errors.Is(err, gorm.ErrDuplicatedKey) {
-			return errOwnProfileExists
-		}
+	var stored []model.Profile
+	if err := tx.Find(&stored, "user_id = ?", profile.UserID).Error; err != nil {
 		return err
 	}
-	if err := checkProfileLimit(tx, profile.UserID, now); err != nil {
+	if !profile.Managed && slices.ContainsFunc(stored, isOwn) {
+		return errOwnProfileExists
+	}
+	plan, err := subscription.GetSummary(tx, profile.UserID, now)
+	if err != nil {
 		return err
 	}
-	if err := tx.Create(&profile).Error; err != nil {
+	if exceedsLimit(stored, profile, plan) {
+		return errProfileLimitReached
+	}
+	if err := tx.Create(&profile).Error; err != nil || !profile.Managed {
 		return err
 	}
 	return subscription.SeatNewProfile(tx, profile, now)
 }
 
-// checkProfileLimit returns errProfileLimitReached if userID cannot add a managed profile.
-// The user's own profile counts whether or not it is registered, so that it can always be added.
-func checkProfileLimit(tx *gorm.DB, userID uuid.UUID, now time.Time) error {
-	plan, err := subscription.GetSummary(tx, userID, now)
-	if err != nil {
-		return err
+// exceedsLimit reports whether added would be one profile too many. On an active plan, the organiser
+// and the members count through their seats, so an organiser can always register their own profile.
+func exceedsLimit(stored []model.Profile, added model.Profile, plan *api.Subscription) bool {
+	if !isActiveOrganiser(plan) {
+		return len(stored) >= GetLimit(plan)
 	}
-	var managedCount int64
-	if err := tx.Model(&model.Profile{}).Where("user_id = ? AND managed", userID).Count(&managedCount).Error; err != nil {
-		return err
-	}
-	profileCount := 1 + int(managedCount)
-	if isActiveOrganiser(plan) {
-		for _, seat := range plan.Seats {
-			if seat.Role == api.SeatRoleMember {
-				profileCount++
-			}
+	profileCount := len(slices.DeleteFunc(slices.Clone(stored), isOwn))
+	for _, seat := range plan.Seats {
+		if seat.Role != api.SeatRoleManaged {
+			profileCount++
 		}
 	}
-	if profileCount >= GetLimit(plan) {
-		return errProfileLimitReached
-	}
-	return nil
+	return added.Managed && profileCount >= GetLimit(plan)
+}
+
+func isOwn(profile model.Profile) bool {
+	return !profile.Managed
 }
 
 func updateProfile(tx *gorm.DB, stored, changed model.Profile) error {

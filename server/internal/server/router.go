@@ -44,8 +44,9 @@ func newRouter(core *core.Core, trustedProxies []string, operations operations) 
 	}
 	engine.Use(
 		observeRequest(core, routes),
-		gin.CustomRecoveryWithWriter(nil, recoverPanic),
 		prepareRequest,
+		// Recovery runs inside prepareRequest, whose cancelled context would make a panic look like a client that left.
+		gin.CustomRecoveryWithWriter(nil, recoverPanic),
 		authenticate(operations.authOperations, routes),
 		validateRequest(routes),
 	)
