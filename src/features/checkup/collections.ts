@@ -4,13 +4,14 @@ import { GUIDE_IDS } from '../../content/checkup/guides/guides';
 import { KIT_STEP_IDS } from '../../content/checkup/identityKit';
 import { CHOICES, QUESTION_IDS } from '../../content/checkup/questions';
 import { type Collection, defineCollection } from '../../storage/collection';
+import { mergeHistories } from './scoreHistory';
 
 export interface ProfileRecord {
   id: string;
   profileId: string;
 }
 
-// Each answer, completion and score is its own record, so restoring a backup merges them one by one.
+// Each answer and completion is its own record, so restoring a backup merges them one by one.
 const profileRecordShape = { id: z.string(), profileId: z.string() };
 
 export const answerCollection = defineCollection({
@@ -40,10 +41,18 @@ export const guideCompletionCollection = defineCollection({
   schema: z.object({ ...profileRecordShape, guideId: z.enum(GUIDE_IDS), doneAt: z.iso.datetime() }),
 });
 
-export const scoreCollection = defineCollection({
-  name: 'scores',
+/** One record for each profile, whose id is the profile's. */
+export const scoreHistoryCollection = defineCollection({
+  name: 'scoreHistories',
   version: 1,
-  schema: z.object({ ...profileRecordShape, date: z.iso.date(), score: z.int() }),
+  schema: z.object({
+    ...profileRecordShape,
+    entries: z.array(z.object({ date: z.iso.date(), score: z.int() })),
+  }),
+  mergeConflict: (newer, older) => ({
+    ...newer,
+    entries: mergeHistories(newer.entries, older.entries),
+  }),
 });
 
 export const kitCompletionCollection = defineCollection({
@@ -60,6 +69,6 @@ export const checkupCollections: Collection<ProfileRecord>[] = [
   answerCollection,
   socialAppsCollection,
   guideCompletionCollection,
-  scoreCollection,
+  scoreHistoryCollection,
   kitCompletionCollection,
 ];

@@ -1,4 +1,4 @@
-import { appendScore, getLatestChange, MAX_HISTORY_LENGTH } from './scoreHistory';
+import { appendScore, getLatestChange, MAX_HISTORY_LENGTH, mergeHistories } from './scoreHistory';
 
 const history = [
   { date: '2027-01-04', score: 39 },
@@ -31,12 +31,17 @@ test('a clock set backwards replaces only the latest entry', () => {
 });
 
 test('the oldest entry is dropped at the length limit', () => {
-  const fullHistory = Array.from({ length: MAX_HISTORY_LENGTH }, (_, index) => ({
+  const fullHistory = Array.from({ length: MAX_HISTORY_LENGTH, mergeHistories }, (_, index) => ({
     date: `${1900 + index}-01-01`,
     score: index % 2,
   }));
   const entry = { date: '2027-01-11', score: 51 };
   expect(appendScore(fullHistory, entry)).toEqual([...fullHistory.slice(1), entry]);
+});
+
+test('merging keeps the dates of both histories and the newer score of a shared date', () => {
+  const newer = [{ date: '2027-01-10', score: 13 }];
+  expect(mergeHistories(newer, history)).toEqual([history[0], ...newer]);
 });
 
 test('the latest change compares the last two entries', () => {

@@ -31,6 +31,13 @@ export function appendScore(history: ScoreEntry[], entry: ScoreEntry): ScoreEntr
   return [...earlierEntries, { date, score: entry.score }].slice(-MAX_HISTORY_LENGTH);
 }
 
+/** Joins two histories of one profile. Where both have an entry for a date, `newer` wins. */
+export function mergeHistories(newer: ScoreEntry[], older: ScoreEntry[]): ScoreEntry[] {
+  return [...older, ...newer]
+    .sort((first, second) => first.date.localeCompare(second.date))
+    .reduce<ScoreEntry[]>(appendScore, []);
+}
+
 export function getLatestChange(history: ScoreEntry[]): ScoreChange | null {
   const latestEntry = history.at(-1);
   const previousEntry = history.at(-2);

@@ -2,19 +2,15 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import type { Area } from '../../content/checkup/areas';
 import { MINIMUM_SUPPORTED_OS_VERSIONS } from '../../content/checkup/supportedOsVersions';
+import { type DataCategory, getDataCategory } from '../breaches/dataClasses';
 import { getEffectiveChoice } from './responses';
 import type { BreachAlert, CheckupInput, DeviceFacts, Signal } from './types';
 
 const RECENT_BREACH_MAX_AGE_DAYS = 365;
 
-// Data class names from the Have I Been Pwned catalogue.
-const PASSWORD_CLASSES = ['Passwords', 'Historical passwords'];
-const PHONE_NUMBER_CLASSES = ['Phone numbers'];
-const SOCIAL_PROFILE_CLASSES = ['Social media profiles'];
-
-function hasUnhandledLeak(alerts: BreachAlert[], dataClasses: string[]): boolean {
+function hasUnhandledLeak(alerts: BreachAlert[], category: DataCategory): boolean {
   return alerts.some(
-    (alert) => !alert.isHandled && alert.dataClasses.some((name) => dataClasses.includes(name)),
+    (alert) => !alert.isHandled && alert.dataClasses.map(getDataCategory).includes(category),
   );
 }
 
@@ -57,16 +53,16 @@ export function listSignals(area: Area, input: CheckupInput, now: Date): Signal[
     case 'breaches':
       return [getBreachSignal(input, now)];
     case 'passwords':
-      return hasUnhandledLeak(alerts, PASSWORD_CLASSES) ? ['passwordLeaked'] : [];
+      return hasUnhandledLeak(alerts, 'password') ? ['passwordLeaked'] : [];
     case 'twoStep':
-      return hasUnhandledLeak(alerts, PASSWORD_CLASSES) && lacksTwoStep(input, now)
+      return hasUnhandledLeak(alerts, 'password') && lacksTwoStep(input, now)
         ? ['passwordLeakedWithoutTwoStep']
         : [];
     case 'device':
       return device ? listDeviceSignals(device) : [];
     case 'phone':
-      return hasUnhandledLeak(alerts, PHONE_NUMBER_CLASSES) ? ['phoneNumberLeaked'] : [];
+      return hasUnhandledLeak(alerts, 'phoneNumber') ? ['phoneNumberLeaked'] : [];
     case 'social':
-      return hasUnhandledLeak(alerts, SOCIAL_PROFILE_CLASSES) ? ['socialProfileLeaked'] : [];
+      return hasUnhandledLeak(alerts, 'socialProfile') ? ['socialProfileLeaked'] : [];
   }
 }

@@ -10,7 +10,7 @@ import {
   guideCompletionCollection,
   kitCompletionCollection,
   type ProfileRecord,
-  scoreCollection,
+  scoreHistoryCollection,
   socialAppsCollection,
 } from './collections';
 import { appendScore, type ScoreEntry } from './scoreHistory';
@@ -102,23 +102,16 @@ export function updateResponses(
   ]);
 }
 
-/** Returns the score records of one profile as a history, oldest first. */
-export function toScoreHistory(records: RecordOf<typeof scoreCollection>[]): ScoreEntry[] {
-  return records
-    .map(({ date, score }) => ({ date, score }))
-    .sort((first, second) => first.date.localeCompare(second.date));
-}
-
 export function recordScore(
   database: LocalDatabase,
   profileId: string,
   entry: ScoreEntry,
 ): Promise<void> {
-  const history = toScoreHistory(readRecords(database, scoreCollection, profileId));
-  const toRecord = (item: ScoreEntry) => ({ ...createKey(profileId, item.date), ...item });
-  return database.write(
-    diffRecords(scoreCollection, history.map(toRecord), appendScore(history, entry).map(toRecord)),
-  );
+  return database.update(scoreHistoryCollection, profileId, (current) => ({
+    id: profileId,
+    profileId,
+    entries: appendScore(current?.entries ?? [], entry),
+  }));
 }
 
 /** Marks `stepId` as done at `doneAt`, or as not done if `doneAt` is null. */
