@@ -15,7 +15,7 @@ export interface RowContentProps {
   titleColor?: ColorName;
   /** A Pill directly after the title. */
   titleBadge?: ReactNode;
-  /** Drawn in a tile of colour `tone`. */
+  /** Drawn in a tile of colour `tone`. Large text takes its space. */
   icon?: IconName;
   tone?: Tone;
   /** Replaces the icon tile, for example with an Avatar. */
@@ -74,7 +74,7 @@ export function RowContent({
   const isLargeText = useIsLargeText();
   return (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && !isLargeText && <IconTile icon={icon} tone={tone} />)}
       <View style={rowStyles.text}>
         <View style={rowStyles.heading}>
           <Text variant="rowTitle" color={titleColor} style={rowStyles.title}>
@@ -95,7 +95,7 @@ export const rowStyles = StyleSheet.create({
   row: {
     minHeight: 56,
     paddingHorizontal: spacing.md + 2,
-    paddingVertical: spacing.sm + 2,
+    paddingVertical: spacing.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

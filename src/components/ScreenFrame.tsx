@@ -1,10 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../theme/createStyleHook';
+import { useTheme } from '../theme/ThemeProvider';
 import { sizes, spacing } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -46,6 +48,7 @@ export function useContentPadding(hasFooter: boolean): ViewStyle {
 export function ScreenFrame({ title, action, footer, onBack, children }: ScreenFrameProps) {
   const { t } = useTranslation('common');
   const styles = useStyles();
+  const { background } = useTheme().colors;
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
@@ -76,7 +79,10 @@ export function ScreenFrame({ title, action, footer, onBack, children }: ScreenF
       </View>
       {children}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
+        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
+          <LinearGradient colors={[`${background}00`, background]} style={styles.fade} />
+          {footer}
+        </View>
       ) : null}
     </KeyboardAvoidingView>
   );
@@ -92,5 +98,13 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingBottom: spacing.sm + 2,
   },
   title: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  fade: {
+    position: 'absolute',
+    top: -spacing.lg,
+    left: 0,
+    right: 0,
+    height: spacing.lg,
+    pointerEvents: 'none',
+  },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 }));

@@ -1,6 +1,7 @@
-import { ActivityIndicator, StyleSheet, Switch, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
+import { createStyleHook } from '../theme/createStyleHook';
 import { useTheme } from '../theme/ThemeProvider';
-import { solidColors } from '../theme/themes';
+import { radius } from '../theme/tokens';
 import { RowContent, rowStyles, type RowContentProps } from './Row';
 import { Touchable } from './Touchable';
 
@@ -21,6 +22,7 @@ export function SwitchRow({
   ...content
 }: SwitchRowProps) {
   const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <Touchable
       role="switch"
@@ -33,22 +35,28 @@ export function SwitchRow({
       style={rowStyles.row}
     >
       <RowContent {...content} />
-      <View aria-hidden style={styles.indicator}>
-        {isLoading ? (
-          <ActivityIndicator color={colors.primary} />
-        ) : (
-          <Switch
-            value={value}
-            trackColor={{ false: colors.controlBorder, true: colors.primary }}
-            ios_backgroundColor={colors.controlBorder}
-            thumbColor={solidColors.content}
-          />
-        )}
+      <View aria-hidden style={[styles.track, value && styles.checkedTrack]}>
+        <View style={styles.thumb}>
+          {isLoading && <ActivityIndicator color={colors.primary} />}
+        </View>
       </View>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  indicator: { minWidth: 50, alignItems: 'center', pointerEvents: 'none' },
-});
+const useStyles = createStyleHook(({ colors }) => ({
+  track: {
+    width: 50,
+    padding: 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.controlBorder,
+  },
+  checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  thumb: {
+    width: 26,
+    height: 26,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+    justifyContent: 'center',
+  },
+}));

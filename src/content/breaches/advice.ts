@@ -32,7 +32,7 @@ const ADVICE_BY_ID = {
   },
   sitePassword: {
     title: 'Change your {site} password',
-    summary: 'And change it anywhere else you used it.',
+    summary: 'And anywhere else you used it.',
     guideId: 'leakedPassword',
   },
   reusedPasswords: {
@@ -57,7 +57,7 @@ const ADVICE_BY_ID = {
     guideId: 'leakedBankDetails',
   },
   bankAccount: {
-    title: 'Tell your bank your account details leaked',
+    title: 'Tell your bank about the leak',
     summary: 'Then look for payments and Direct Debits you don’t recognise.',
     guideId: 'leakedBankDetails',
   },

@@ -47,7 +47,7 @@ export function isHandled({ state }: Pick<AlertDetail, 'state'>): boolean {
   return state === 'handled';
 }
 
-export function isSevere(breach: Schemas['Breach']): boolean {
+function isSevere(breach: Schemas['Breach']): boolean {
   return (
     getBreachOrigin(breach) === 'malware' ||
     breach.dataClasses.some((dataClass) => getSeverity(dataClass) === 'high')

@@ -1,12 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Arrow } from '../../components/Arrow';
 import { Avatar } from '../../components/Avatar';
+import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
-import { Row } from '../../components/Row';
+import { RowContent } from '../../components/Row';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { getHeadlineAdvice } from '../../features/breaches/advice';
-import { isHandled, isSevere, type AlertDetail } from '../../features/breaches/alerts';
-import { sortDataClasses } from '../../features/breaches/dataClasses';
+import { isHandled, type AlertDetail } from '../../features/breaches/alerts';
+import { spacing } from '../../theme/tokens';
+import { DataClassPills } from './DataClassPills';
 
 const MAX_LISTED_DATA_CLASSES = 3;
 
@@ -24,30 +30,36 @@ interface AlertRowProps {
 }
 
 export function AlertRow({ alert, subtitle }: AlertRowProps) {
-  const { t } = useTranslation('breaches');
   const navigation = useNavigation();
   const { breach } = alert;
-  const dataClasses = sortDataClasses(breach.dataClasses);
-  const names = dataClasses.slice(0, MAX_LISTED_DATA_CLASSES).join(', ');
-  const hiddenCount = dataClasses.length - MAX_LISTED_DATA_CLASSES;
-
   return (
-    <Row
-      leading={<Avatar name={breach.title} />}
-      title={breach.title}
-      titleBadge={alert.state !== 'seen' && <AlertStatePill state={alert.state} />}
-      subtitle={subtitle}
-      arrow="chevron"
+    <Touchable
       onPress={() => navigation.navigate('Alert', { alertId: alert.id })}
+      style={styles.row}
     >
-      <Text variant="secondary" color="text">
-        {hiddenCount > 0 ? t('moreDataClasses', { names, hiddenCount }) : names}
-      </Text>
+      <Stack direction="row">
+        <RowContent
+          leading={<Avatar name={breach.title} />}
+          title={breach.title}
+          titleBadge={alert.state !== 'seen' && <AlertStatePill state={alert.state} />}
+          subtitle={subtitle}
+        />
+        <Arrow kind="chevron" />
+      </Stack>
+      <DataClassPills dataClasses={breach.dataClasses} maxCount={MAX_LISTED_DATA_CLASSES} />
       {!isHandled(alert) && (
-        <Text variant="label" color={isSevere(breach) ? 'danger' : 'primary'}>
-          {getHeadlineAdvice(breach)?.title}
-        </Text>
+        <Stack direction="row" gap="sm" align="flex-start">
+          <Icon name="shield-checkmark-outline" size={18} color="primary" />
+          <Text variant="label" style={styles.advice}>
+            {getHeadlineAdvice(breach)?.title}
+          </Text>
+        </Stack>
       )}
-    </Row>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { padding: spacing.md + 2, gap: spacing.sm + 2 },
+  advice: { flex: 1 },
+});

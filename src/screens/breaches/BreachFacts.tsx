@@ -1,22 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { FactList } from '../../components/FactList';
-import { Pill } from '../../components/Pill';
 import { Section } from '../../components/Section';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { getBreachOrigin } from '../../features/breaches/advice';
 import { isHandled, type AlertDetail } from '../../features/breaches/alerts';
-import { getSeverity, sortDataClasses } from '../../features/breaches/dataClasses';
 import { formatAccountCount } from '../../features/breaches/formatAccountCount';
 import { formatShortDate, toCalendarDate } from '../../format/calendarDate';
 import { AlertStatePill } from './AlertRow';
-
-const SEVERITY_TONES = { high: 'danger', medium: 'warning', low: 'primary' } as const;
+import { DataClassPills } from './DataClassPills';
 
 export function BreachSummary({ alert }: { alert: AlertDetail }) {
   const { t } = useTranslation('breaches', { keyPrefix: 'alert' });
@@ -26,14 +23,16 @@ export function BreachSummary({ alert }: { alert: AlertDetail }) {
     <Card>
       <Stack direction="row">
         <Avatar name={breach.title} size={44} />
-        <Stack fill gap="none">
-          <Stack direction="row" gap="xs" justify="space-between" wrap>
-            <Text role="heading" variant="headline" style={styles.title}>
+        <Stack direction="row" gap="xs" justify="space-between" wrap fill>
+          <Stack gap="none" style={styles.heading}>
+            <Text role="heading" variant="headline">
               {breach.title}
             </Text>
-            <AlertStatePill state={isHandled(alert) ? 'handled' : 'seen'} />
+            <Text variant="secondary">{alert.email.address}</Text>
           </Stack>
-          <Text variant="secondary">{alert.email.address}</Text>
+          <View>
+            <AlertStatePill state={isHandled(alert) ? 'handled' : 'seen'} />
+          </View>
         </Stack>
       </Stack>
       <FactList
@@ -45,11 +44,7 @@ export function BreachSummary({ alert }: { alert: AlertDetail }) {
       />
       <Stack gap="sm">
         <Text variant="secondary">{t('dataClasses')}</Text>
-        <Stack direction="row" gap="sm" wrap>
-          {sortDataClasses(breach.dataClasses).map((dataClass) => (
-            <Pill key={dataClass} label={dataClass} tone={SEVERITY_TONES[getSeverity(dataClass)]} />
-          ))}
-        </Stack>
+        <DataClassPills dataClasses={breach.dataClasses} />
       </Stack>
     </Card>
   );
@@ -89,4 +84,4 @@ export function BreachBackground({ breach }: { breach: Schemas['Breach'] }) {
   );
 }
 
-const styles = StyleSheet.create({ title: { maxWidth: '100%' } });
+const styles = StyleSheet.create({ heading: { maxWidth: '100%' } });

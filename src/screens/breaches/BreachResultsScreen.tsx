@@ -2,28 +2,20 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError, getProblemCode } from '../../api/errors';
-import type { Schemas } from '../../api/types';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { FactList } from '../../components/FactList';
-import { ListScreen } from '../../components/ListScreen';
 import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
-import { Text } from '../../components/Text';
 import { VerdictPanel } from '../../components/VerdictPanel';
-import { findEmail, includesCheck, isHandled, sortByUrgency } from '../../features/breaches/alerts';
-import { useAlerts, useCheckEmail } from '../../features/breaches/hooks';
+import { findEmail, includesCheck } from '../../features/breaches/alerts';
+import { useCheckEmail } from '../../features/breaches/hooks';
 import { useOverview } from '../../features/overview/useOverview';
-import { formatLongDate, formatTimestamp, toCalendarDate } from '../../format/calendarDate';
+import { formatLongDate, toCalendarDate } from '../../format/calendarDate';
 import { useNow } from '../../platform/useNow';
 import type { ScreenProps } from '../../routes/navigators';
 import { LoadError } from '../shared/errorViews';
-import { AlertRow } from './AlertRow';
-import { BreachCredit } from './BreachCredit';
-import { SavedCopyNotice } from './OverviewStates';
-import { useMarkHandled } from './useMarkHandled';
+import { BreachList } from './BreachList';
 
 export function BreachResultsScreen({ route }: ScreenProps<'BreachResults'>) {
   const { t } = useTranslation('breaches', { keyPrefix: 'results' });
@@ -71,7 +63,7 @@ export function BreachResultsScreen({ route }: ScreenProps<'BreachResults'>) {
       </Screen>
     );
   }
-  return <Results email={email} checkedAt={email.lastCheckedAt} />;
+  return <BreachList email={email} checkedAt={email.lastCheckedAt} />;
 }
 
 function CheckFailure({ error, onRetry }: { error: unknown; onRetry: () => void }) {
@@ -110,74 +102,5 @@ function CheckFailure({ error, onRetry }: { error: unknown; onRetry: () => void 
     <Screen title={t('results.title')}>
       <LoadError error={error} onRetry={onRetry} />
     </Screen>
-  );
-}
-
-function Results({ email, checkedAt }: { email: Schemas['Email']; checkedAt: string }) {
-  const { t } = useTranslation('breaches');
-  const { markHandled, isPending } = useMarkHandled();
-  const alerts = sortByUrgency(useAlerts().filter((alert) => alert.email.id === email.id));
-  const openAlerts = alerts.filter((alert) => !isHandled(alert));
-  const deletedCount = email.breachCount - alerts.length;
-  const isNothingFound = email.breachCount === 0;
-  const hasOpenAlerts = openAlerts.length > 0;
-  const foundMessage = hasOpenAlerts ? t('results.found') : t('results.allHandled');
-
-  const listHeader = (
-    <>
-      <SavedCopyNotice />
-      <VerdictPanel
-        tone={hasOpenAlerts ? 'danger' : 'success'}
-        title={t('breachCount', { count: email.breachCount })}
-        message={isNothingFound ? t('results.nothingFound') : foundMessage}
-      />
-      {isNothingFound && (
-        <Banner
-          tone="warning"
-          title={t('results.caveatTitle')}
-          message={t('results.caveatMessage')}
-        />
-      )}
-      <Card>
-        <FactList
-          facts={[
-            { label: t('results.address'), value: email.address },
-            { label: t('results.checkedAt'), value: formatTimestamp(checkedAt) },
-          ]}
-        />
-      </Card>
-    </>
-  );
-
-  return (
-    <ListScreen
-      title={t('results.title')}
-      items={alerts}
-      getKey={(alert) => alert.id}
-      renderRow={(alert) => (
-        <AlertRow alert={alert} subtitle={formatLongDate(alert.breach.breachDate)} />
-      )}
-      listHeader={listHeader}
-      listFooter={
-        <>
-          {deletedCount > 0 && (
-            <Text variant="secondary" align="center">
-              {t('results.deleted', { count: deletedCount })}
-            </Text>
-          )}
-          <BreachCredit />
-        </>
-      }
-      footer={
-        openAlerts.length > 1 && (
-          <Button
-            label={t('markAllHandled')}
-            variant="tinted"
-            isLoading={isPending}
-            onPress={() => markHandled(openAlerts)}
-          />
-        )
-      }
-    />
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
 import { useOverview } from '../../features/overview/useOverview';
 import { getEmails } from '../../features/profiles/profiles';
 import { useProfiles } from '../../features/profiles/useProfiles';
@@ -48,6 +49,7 @@ export function EmailBreachPanel({ profileId }: { profileId?: string }) {
   return (
     <>
       <SavedCopyNotice />
+      <Text color="textSecondary">{t('introduction')}</Text>
       {listedProfiles.map((profile) => (
         <Section key={profile.id} title={getProfileLabel(profile)}>
           {getEmails(profile).map((email) => (

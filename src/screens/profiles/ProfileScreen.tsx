@@ -3,8 +3,9 @@ import { getProblemCode } from '../../api/errors';
 import type { Schemas } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { useDialog } from '../../components/DialogProvider';
+import { HeroCard } from '../../components/HeroCard';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
@@ -13,6 +14,7 @@ import { Section } from '../../components/Section';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
+import { useCheckup } from '../../features/checkup/useCheckup';
 import { EMAIL_LIMIT } from '../../features/profiles/limits';
 import { useDeleteEmail, useDeleteProfile } from '../../features/profiles/mutations';
 import { getEmails, isOwnProfile, type Profile } from '../../features/profiles/profiles';
@@ -31,6 +33,7 @@ export function ProfileScreen({ navigation, route }: ScreenProps<'Profile'>) {
   const deletion = useDeleteProfile();
   // The deleted profile stays on screen while the screen closes.
   const profile = useProfile(profileId) ?? deletion.variables;
+  const { score } = useCheckup(profileId);
   const { addEmail } = useProfileActions();
   const dialog = useDialog();
   const toast = useToast();
@@ -108,6 +111,9 @@ export function ProfileScreen({ navigation, route }: ScreenProps<'Profile'>) {
           <Row
             icon="pulse-outline"
             title={t('detail.checkup')}
+            subtitle={
+              score === null ? t('detail.checkupNotStarted') : t('common:score.label', { score })
+            }
             arrow="chevron"
             onPress={() => navigation.popTo('Tabs', { screen: 'Checkup', params: { profileId } })}
           />
@@ -135,7 +141,7 @@ function ProfileSummary({ profile }: { profile: Profile }) {
   const { t } = useTranslation('profiles');
   const ageGroup = t(profile.isAdult ? 'ageGroup.adult' : 'ageGroup.child');
   return (
-    <Card>
+    <HeroCard>
       <Stack direction="row" gap="lg">
         <Avatar name={profile.displayName} size={56} />
         <Stack fill gap="none">
@@ -145,14 +151,19 @@ function ProfileSummary({ profile }: { profile: Profile }) {
           <Text variant="secondary">
             {isOwnProfile(profile) ? t('detail.own') : t('detail.managed', { ageGroup })}
           </Text>
-          {profile.managementConsentAt && (
+        </Stack>
+      </Stack>
+      {profile.managementConsentAt && (
+        <Stack direction="row" gap="sm">
+          <Icon name="checkmark-circle" size={18} color="success" />
+          <Stack fill>
             <Text variant="secondary">
               {t('detail.consent', { date: formatTimestampDate(profile.managementConsentAt) })}
             </Text>
-          )}
+          </Stack>
         </Stack>
-      </Stack>
-    </Card>
+      )}
+    </HeroCard>
   );
 }
 
