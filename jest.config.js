@@ -12,7 +12,11 @@ function createPhoneProject(displayName, platform, testMatch) {
     preset: `jest-expo/${platform}`,
     testMatch,
     transformIgnorePatterns,
-    moduleNameMapper: { '\\.svg$': '<rootDir>/test/support/SvgMock.tsx' },
+    moduleNameMapper: {
+      '\\.svg$': '<rootDir>/test/support/SvgMock.tsx',
+      // The source that Metro bundles. Worklets cannot be compiled from the CommonJS build.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     globalSetup: '<rootDir>/test/support/buildServerOnce.ts',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.ts'],
