@@ -3,14 +3,18 @@ import { IconButton } from '../../components/IconButton';
 import { Wordmark } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { countNewAlerts } from '../../features/breaches/alerts';
+import { useCheckup } from '../../features/checkup/useCheckup';
 import { useOverview } from '../../features/overview/useOverview';
+import { OWN_PROFILE_ID } from '../../features/profiles/localProfile';
 import { useIsSignedIn } from '../../features/session/hooks';
 import type { TabScreenProps } from '../../routes/navigators';
+import { ScoreHero } from '../checkup/ScoreHero';
+import { TopActions } from '../checkup/TopActions';
 import { NextDeadlineSection } from '../scamHelp/NextDeadlineSection';
 import { PeopleRows } from '../shared/PeopleRows';
 import { BackupReminder } from '../tools/backup/BackupReminder';
 import { WatchNotices } from '../watch/WatchNotices';
-import { WatchStatusRow } from '../watch/WatchStatusRow';
+import { WatchHeroRow, WatchStatusRow } from '../watch/WatchStatusRow';
 import { ConnectionNotice, UnreadableRecordsNotice } from './HomeNotices';
 import { QuickActions } from './QuickActions';
 
@@ -18,6 +22,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const { t } = useTranslation('home');
   const { data: overview, refetch } = useOverview();
   const isSignedIn = useIsSignedIn();
+  const hasScore = useCheckup(OWN_PROFILE_ID).score !== null;
 
   return (
     <Screen
@@ -40,11 +45,15 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
       }
     >
       <UnreadableRecordsNotice />
+      <ScoreHero>
+        <WatchHeroRow />
+      </ScoreHero>
       <ConnectionNotice />
       <WatchNotices />
-      <WatchStatusRow />
-      <BackupReminder />
+      {!hasScore && <WatchStatusRow />}
       <NextDeadlineSection />
+      <TopActions />
+      <BackupReminder />
       <QuickActions />
       <PeopleRows />
     </Screen>
