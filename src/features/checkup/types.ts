@@ -25,6 +25,8 @@ export interface BreachAlert {
   breachTitle: string;
   /** The breach's most important advice, such as "Change your Shopwell password". */
   actionTitle: string;
+  /** Set only if the profile has several addresses, which one breach may include more than once. */
+  emailAddress?: string;
   dataClasses: string[];
   /** When the breach was added to the catalogue, as ISO 8601. */
   addedAt: string;

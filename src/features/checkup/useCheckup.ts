@@ -24,11 +24,12 @@ export interface ProfileCheckup extends Checkup {
 }
 
 function toBreachAlert(alert: AlertDetail): BreachAlert {
-  const { breach } = alert;
+  const { breach, email, profile } = alert;
   return {
     id: alert.id,
     breachTitle: breach.title,
     actionTitle: getHeadlineAdvice(breach)?.title ?? breach.title,
+    emailAddress: profile.emails.length > 1 ? email.address : undefined,
     dataClasses: breach.dataClasses,
     addedAt: breach.addedDate,
     isHandled: isHandled(alert),

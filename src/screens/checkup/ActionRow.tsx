@@ -22,13 +22,16 @@ export function ActionRow({ action, checkup, hasTick = false }: ActionRowProps) 
   const setActionDone = useSetActionDone(profileId);
 
   if (action.kind === 'alert') {
-    const { actionTitle, breachTitle } = action.alert;
+    const { actionTitle, breachTitle, emailAddress } = action.alert;
+    const cause = actionTitle.includes(breachTitle)
+      ? t('plan.leaked')
+      : t('plan.afterBreach', { breachTitle });
     return (
       <Row
         icon="warning-outline"
         tone="danger"
         title={actionTitle}
-        subtitle={t('plan.alertSubtitle', { breachTitle })}
+        subtitle={emailAddress ? `${cause} · ${emailAddress}` : cause}
         arrow="chevron"
         onPress={() => navigation.navigate('Alert', { alertId: action.id })}
       />

@@ -10,6 +10,7 @@ import { hasActivePlan, useOverview } from '../../features/overview/useOverview'
 import type { ScreenProps } from '../../routes/navigators';
 import { LoadError } from '../shared/errorViews';
 import { KitChecklist } from './KitChecklist';
+import { ManagedProfileLabel } from './ManagedProfileLabel';
 import { ProfileSwitcher, useSelectedProfileId } from './ProfileSwitcher';
 
 export function IdentityKitScreen({ navigation, route }: ScreenProps<'IdentityKit'>) {
@@ -24,10 +25,12 @@ export function IdentityKitScreen({ navigation, route }: ScreenProps<'IdentityKi
         action={
           <ProfileSwitcher
             profileId={profileId}
+            hasName={false}
             onChange={(selectedId) => navigation.setParams({ profileId: selectedId })}
           />
         }
       >
+        <ManagedProfileLabel profileId={profileId} />
         <KitChecklist key={profileId} profileId={profileId} />
       </Screen>
     );

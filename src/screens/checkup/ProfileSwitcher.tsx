@@ -12,6 +12,7 @@ import { isOwnProfile } from '../../features/profiles/profiles';
 import { useProfile, useProfiles } from '../../features/profiles/useProfiles';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { radius, sizes, spacing } from '../../theme/tokens';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { getProfileLabel } from '../profiles/getProfileLabel';
 import { useProfileActions } from '../profiles/useProfileActions';
 
@@ -29,12 +30,15 @@ export function useManagedName(profileId: string): string | undefined {
 interface ProfileSwitcherProps {
   profileId: string;
   onChange: (profileId: string) => void;
+  /** False leaves only the avatar, beside a long screen title. */
+  hasName?: boolean;
 }
 
 /** A header button that names the selected profile and opens the list of profiles. */
-export function ProfileSwitcher({ profileId, onChange }: ProfileSwitcherProps) {
+export function ProfileSwitcher({ profileId, onChange, hasName = true }: ProfileSwitcherProps) {
   const { t } = useTranslation('checkup', { keyPrefix: 'switcher' });
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [isOpen, setIsOpen] = useState(false);
   const profiles = useProfiles();
   const { addProfile } = useProfileActions();
@@ -62,9 +66,11 @@ export function ProfileSwitcher({ profileId, onChange }: ProfileSwitcherProps) {
         style={styles.button}
       >
         <Avatar name={name} size={32} />
-        <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
-          {name}
-        </Text>
+        {hasName && !isLargeText && (
+          <Text variant="label" numberOfLines={1} style={styles.name}>
+            {name}
+          </Text>
+        )}
         <Icon name="chevron-down" size={16} color="textSecondary" />
       </Touchable>
       <Sheet title={t('title')} isOpen={isOpen} onClose={() => setIsOpen(false)}>

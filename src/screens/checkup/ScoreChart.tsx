@@ -8,15 +8,17 @@ import type { ScoreEntry } from '../../features/checkup/scoreHistory';
 import { formatLongDate, toLocalDate } from '../../format/calendarDate';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { spacing } from '../../theme/tokens';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 
 const MAX_BAR_COUNT = 6;
+const LARGE_TEXT_MAX_BAR_COUNT = 4;
 const MAX_BAR_HEIGHT = 110;
 
 /** A labelled bar for each of the latest entries of `history`. */
 export function ScoreChart({ history }: { history: ScoreEntry[] }) {
   const { t } = useTranslation('checkup');
   const styles = useStyles();
-  const entries = history.slice(-MAX_BAR_COUNT);
+  const entries = history.slice(useIsLargeText() ? -LARGE_TEXT_MAX_BAR_COUNT : -MAX_BAR_COUNT);
   return (
     <Stack direction="row" align="flex-end" gap="xs">
       {entries.map(({ date, score }, index) => (
@@ -39,7 +41,7 @@ export function ScoreChart({ history }: { history: ScoreEntry[] }) {
             ]}
           />
           <Text variant="secondary" align="center" maxFontSizeMultiplier={1.2}>
-            {format(toLocalDate(date), 'd\nMMM')}
+            {format(toLocalDate(date), 'd MMM').replace(' ', '\n')}
           </Text>
         </Stack>
       ))}

@@ -74,7 +74,7 @@ export const SOCIAL_APP_GUIDES: Record<SocialApp, Guide> = {
     title: 'Tighten your WhatsApp privacy',
     benefit: 'Contacts only',
     introduction:
-      'Anyone with your number may be able to copy your photo or add you to a group. WhatsApp has no link to these settings, so open the app.',
+      'Anyone with your number may be able to copy your photo or add you to a group. Open WhatsApp and follow these steps.',
     durationMinutes: 3,
     steps: [
       {
@@ -99,7 +99,7 @@ export const SOCIAL_APP_GUIDES: Record<SocialApp, Guide> = {
     title: 'Make TikTok private',
     benefit: 'You approve each follower',
     introduction:
-      'With a private account, only people you approve can watch your videos. TikTok has no link to this setting, so open the app.',
+      'With a private account, only people you approve can watch your videos. Open TikTok and follow these steps.',
     durationMinutes: 2,
     steps: [
       {
@@ -119,7 +119,7 @@ export const SOCIAL_APP_GUIDES: Record<SocialApp, Guide> = {
     title: 'Tighten your Snapchat privacy',
     benefit: 'Friends only, location off',
     introduction:
-      'Snapchat can show where you are and let strangers get in touch. It has no link to these settings, so open the app and tap your profile, then the cog.',
+      'Snapchat can show where you are and let strangers get in touch. Open the app and tap your profile, then the cog.',
     durationMinutes: 3,
     steps: [
       {
