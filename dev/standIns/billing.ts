@@ -2,9 +2,11 @@ import uuid from 'react-native-uuid';
 import type {
   Billing,
   PurchaseRequest,
+  PurchaseResult,
   StoreName,
   StorePurchase,
 } from '../../src/platform/billing';
+import { createEmitter } from './emitter';
 
 const SAMPLE_PRICES: Record<string, number> = {
   'single.month': 2.99,
@@ -15,7 +17,7 @@ const SAMPLE_PRICES: Record<string, number> = {
   'extended.year': 74.99,
 };
 
-export type StandInPurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'failed';
+export type StandInPurchaseOutcome = PurchaseResult['status'] | 'failed';
 
 export interface StandInBilling extends Billing {
   /** Decides how the next payment sheet ends. Later ones end in a purchase. */
@@ -32,8 +34,7 @@ export interface StandInBilling extends Billing {
  * Only the fake store in server/test/fake accepts its tokens.
  */
 export function createStandInBilling(store: StoreName = 'appStore'): StandInBilling {
-  const subscriptionId = uuid.v4();
-  const listeners = new Set<() => void>();
+  const purchaseEvents = createEmitter();
   let nextOutcome: StandInPurchaseOutcome = 'purchased';
   let pendingRequest: PurchaseRequest | undefined;
   let latestPurchase: StorePurchase | undefined;
@@ -50,7 +51,8 @@ export function createStandInBilling(store: StoreName = 'appStore'): StandInBill
   function completePurchase({ productId, accountId, replacementTiming }: PurchaseRequest) {
     const transactionId = uuid.v4();
     const token = JSON.stringify({
-      subscriptionId,
+      // One subscription an account, so that a change still finds it after a reload.
+      subscriptionId: accountId,
       transactionId,
       productId,
       accountId,
@@ -59,7 +61,7 @@ export function createStandInBilling(store: StoreName = 'appStore'): StandInBill
     const purchase = { transactionId, token };
     latestPurchase = purchase;
     unfinishedPurchases = [...unfinishedPurchases, purchase];
-    listeners.forEach((listener) => listener());
+    purchaseEvents.emit();
     return purchase;
   }
 
@@ -83,10 +85,10 @@ export function createStandInBilling(store: StoreName = 'appStore'): StandInBill
         case 'pending':
           pendingRequest = request;
           return { status: outcome };
-        case 'cancelled':
-          return { status: outcome };
         case 'failed':
           throw new Error(`The stand-in store declined productId ${request.productId}`);
+        default:
+          return { status: outcome };
       }
     },
 
@@ -107,10 +109,7 @@ export function createStandInBilling(store: StoreName = 'appStore'): StandInBill
       );
     },
 
-    addPurchaseListener(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    addPurchaseListener: purchaseEvents.subscribe,
 
     async openSubscriptionSettings() {
       assertAvailable();

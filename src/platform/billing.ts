@@ -20,8 +20,8 @@ export interface PurchaseRequest {
   productId: string;
   /** The user's id, a UUID. The store returns it to the server with the purchase. */
   accountId: string;
-  /** When the product replaces a current subscription. The App Store decides this by itself. */
-  replacementTiming: 'immediate' | 'atRenewal';
+  /** Set when the product replaces a current subscription. The App Store applies its own timing. */
+  replacementTiming?: 'immediate' | 'atRenewal';
 }
 
 export type PurchaseResult =
@@ -29,7 +29,10 @@ export type PurchaseResult =
   /** The store awaits a payment or an approval, and later reports the purchase to listeners. */
   | { status: 'pending' }
   | { status: 'cancelled' }
-  | { status: 'alreadyOwned' };
+  /** The request is for a first subscription, and the store account has one. */
+  | { status: 'alreadyOwned' }
+  /** The request is for a replacement, and the store account has no subscription. */
+  | { status: 'notOwned' };
 
 /** The phone's app store. Each asynchronous method rejects when the store fails. */
 export interface Billing {

@@ -31,8 +31,8 @@ const (
 	maxStoreFailureCount = 20
 )
 
-// RefreshDuePurchases re-reads each purchase whose period has ended, or that was last read a day ago.
-func (s *Service) RefreshDuePurchases(ctx context.Context) error {
+// refreshDuePurchases re-reads each purchase whose period has ended, or that was last read a day ago.
+func (s *Service) refreshDuePurchases(ctx context.Context) error {
 	return database.WithAdvisoryLock(ctx, s.core.DB, RefreshJob, func() error {
 		var errs []error
 		for name := range s.stores {

@@ -51,7 +51,7 @@ func TestRefreshDoesNotAskStoreBeforePurchaseIsDue(t *testing.T) {
 	f.AppStore.SetError(context.DeadlineExceeded)
 	f.Clock.Advance(23 * time.Hour)
 
-	require.NoError(t, f.App.Subscription.RefreshDuePurchases(t.Context()))
+	require.NoError(t, f.App.Scheduler.RunJob(t.Context(), subscription.RefreshJob))
 }
 
 func TestRefreshFindsRecoveredPayment(t *testing.T) {
@@ -75,7 +75,7 @@ func TestPlanHoldsWhileStoreIsUnreachable(t *testing.T) {
 	f.AppStore.SetError(context.DeadlineExceeded)
 	f.advancePastPeriodEnd(3*clock.Day - time.Minute)
 
-	require.Error(t, f.App.Subscription.RefreshDuePurchases(t.Context()))
+	require.Error(t, f.App.Scheduler.RunJob(t.Context(), subscription.RefreshJob))
 
 	assert.Equal(t, api.SubscriptionStatusActive, f.getPlan(f.sam).Status)
 	assert.True(t, f.getPlan(f.sam).Billing.IsRenewalUnconfirmed)
@@ -87,7 +87,7 @@ func TestHoldEndsAfterThreeDays(t *testing.T) {
 	f.AppStore.SetError(context.DeadlineExceeded)
 	f.advancePastPeriodEnd(3 * clock.Day)
 
-	require.Error(t, f.App.Subscription.RefreshDuePurchases(t.Context()))
+	require.Error(t, f.App.Scheduler.RunJob(t.Context(), subscription.RefreshJob))
 
 	assert.Equal(t, api.SubscriptionStatusExpired, f.getPlan(f.sam).Status)
 }
@@ -109,7 +109,7 @@ func TestStoreRefusalDoesNotEndPaidPeriod(t *testing.T) {
 	f.AppStore.SetError(store.ErrInvalidPurchase)
 	f.Clock.Advance(clock.Day)
 
-	require.Error(t, f.App.Subscription.RefreshDuePurchases(t.Context()))
+	require.Error(t, f.App.Scheduler.RunJob(t.Context(), subscription.RefreshJob))
 
 	assert.Equal(t, api.SubscriptionStatusActive, f.getPlan(f.sam).Status)
 }
@@ -120,7 +120,7 @@ func TestEndedPurchaseThatStoreHasForgottenIsNotAnError(t *testing.T) {
 	f.AppStore.SetError(store.ErrInvalidPurchase)
 	f.advancePastPeriodEnd(4 * clock.Day)
 
-	require.NoError(t, f.App.Subscription.RefreshDuePurchases(t.Context()))
+	require.NoError(t, f.App.Scheduler.RunJob(t.Context(), subscription.RefreshJob))
 }
 
 func TestCancelledPlanLastsExactlyUntilPeriodEnd(t *testing.T) {

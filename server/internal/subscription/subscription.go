@@ -37,7 +37,7 @@ func New(core *core.Core, dependencies Dependencies) *Service {
 			api.StoreGooglePlay: dependencies.GooglePlay,
 		},
 	}
-	core.Scheduler.Add(jobs.ScheduledJob{Name: RefreshJob, Cron: "*/5 * * * *", RunAtStart: true, Run: service.RefreshDuePurchases})
+	core.Scheduler.Add(jobs.ScheduledJob{Name: RefreshJob, Cron: "*/5 * * * *", RunAtStart: true, Run: service.refreshDuePurchases})
 	jobs.AddWorker(core.Queue, service.acknowledgePurchase)
 	return service
 }

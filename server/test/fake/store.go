@@ -93,6 +93,7 @@ func (s *Store) ApplyEvent(accountID string, event StoreEvent) ([]store.Notifica
 			purchase.PeriodEnd = s.now().Add(storeGracePeriod)
 		case StoreEventRefund:
 			purchase.Status, purchase.IsAutoRenewing = store.StatusExpired, false
+			purchase.HasPaymentProblem = false
 			purchase.PeriodEnd = s.now()
 		default:
 			return nil, fmt.Errorf("unknown store event %q", event)

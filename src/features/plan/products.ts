@@ -59,8 +59,8 @@ export function getSmallestTierFor(personCount: number): Tier {
 }
 
 /** More seats start at once. Any other change waits for the end of the period already paid for. */
-export function getReplacementTiming(currentTier: Tier | undefined, nextTier: Tier) {
-  const isUpgrade = !currentTier || SEAT_COUNTS[nextTier] > SEAT_COUNTS[currentTier];
+export function getReplacementTiming(currentTier: Tier, nextTier: Tier) {
+  const isUpgrade = SEAT_COUNTS[nextTier] > SEAT_COUNTS[currentTier];
   return isUpgrade ? 'immediate' : 'atRenewal';
 }
 

@@ -21,6 +21,7 @@ export type PurchaseOutcome =
   | 'cancelled'
   | 'failed'
   | 'alreadySubscribed'
+  | 'notOwned'
   | 'nothingToRestore'
   | 'restoreFailed';
 
@@ -91,7 +92,7 @@ export async function buyPlan(
     .requestPurchase({
       productId: getProductId(choice),
       accountId: user.id,
-      replacementTiming: getReplacementTiming(current?.tier, choice.tier),
+      replacementTiming: current && getReplacementTiming(current.tier, choice.tier),
     })
     .catch(() => ({ status: 'failed' }) as const);
 

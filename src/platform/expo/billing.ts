@@ -53,11 +53,10 @@ function toPaidPurchases(purchases: iap.Purchase[]): StorePurchase[] {
   );
 }
 
-async function buildGooglePlayRequest({
-  productId,
-  accountId,
-  replacementTiming,
-}: PurchaseRequest): Promise<iap.RequestSubscriptionAndroidProps> {
+async function buildGooglePlayRequest(
+  { productId, accountId, replacementTiming }: PurchaseRequest,
+  current: iap.Purchase | undefined,
+): Promise<iap.RequestSubscriptionAndroidProps> {
   const [product] = await fetchSubscriptions([productId]);
   const offerToken = product && findBasePlan(product)?.offerTokenAndroid;
   if (!offerToken) {
@@ -70,9 +69,7 @@ async function buildGooglePlayRequest({
   };
 
   // Google Play charges for both subscriptions unless the request names the one that it replaces.
-  const purchases = await iap.getAvailablePurchases();
-  const current = purchases.find((purchase) => purchase.purchaseState === 'purchased');
-  if (!current || current.productId === productId) {
+  if (!current) {
     return request;
   }
   return {
@@ -86,12 +83,22 @@ async function buildGooglePlayRequest({
 }
 
 async function showPaymentSheet(request: PurchaseRequest): Promise<PurchaseResult> {
+  const purchases = await iap.getAvailablePurchases();
+  const current = purchases.find((purchase) => purchase.purchaseState === 'purchased');
+  const isReplacement = request.replacementTiming !== undefined;
+  if (current && !isReplacement) {
+    return { status: 'alreadyOwned' };
+  }
+  if (!current && isReplacement) {
+    return { status: 'notOwned' };
+  }
+
   const result = await iap.requestPurchase({
     type: 'subs',
     request:
       Platform.OS === 'ios'
         ? { apple: { sku: request.productId, appAccountToken: request.accountId } }
-        : { google: await buildGooglePlayRequest(request) },
+        : { google: await buildGooglePlayRequest(request, current) },
   });
   const [purchase] = toPaidPurchases(result ? [result].flat() : []);
   return purchase ? { status: 'purchased', purchase } : { status: 'pending' };

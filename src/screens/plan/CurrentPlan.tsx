@@ -13,7 +13,7 @@ import { BillingNotice, SeatLimitNotice } from './PlanNotices';
 import { PlanSeats } from './PlanSeats';
 import { PlanSummaryCard } from './PlanSummaryCard';
 import { RestoreButton } from './RestoreButton';
-import { useOpenStoreSettings } from './useStoreActions';
+import { useOpenStoreSettings, usePurchaseActions } from './useStoreActions';
 
 /** The screen for a plan that has not expired, as its organiser or a member sees it. */
 export function CurrentPlan({ subscription }: { subscription: Subscription }) {
@@ -21,6 +21,7 @@ export function CurrentPlan({ subscription }: { subscription: Subscription }) {
   const navigation = useNavigation();
   const { data: overview, refetch } = useOverview();
   const openStoreSettings = useOpenStoreSettings();
+  const actions = usePurchaseActions();
   const { billing, role, seatCount, seats } = subscription;
   const isBilledHere = useServices().billing.store === billing?.store;
 
@@ -79,7 +80,7 @@ export function CurrentPlan({ subscription }: { subscription: Subscription }) {
       </Section>
 
       <PlanBenefits />
-      {isBilledHere && <RestoreButton />}
+      {isBilledHere && <RestoreButton actions={actions} />}
     </Screen>
   );
 }

@@ -36,14 +36,17 @@ export function ExpiryNotice({ subscription }: NoticeProps) {
       />
     );
   }
-  const hasPaymentProblem = subscription.billing?.hasPaymentProblem;
-  return (
+  const { billing } = subscription;
+  const title = t('notices.expired.title', { date });
+  return billing?.hasPaymentProblem ? (
     <Banner
       tone="warning"
-      title={t('notices.expired.title', { date })}
-      message={t(hasPaymentProblem ? 'notices.expired.paymentProblem' : 'notices.expired.message')}
-      action={hasPaymentProblem ? buildStoreLink(t('notices.updatePayment')) : undefined}
+      title={title}
+      message={t('notices.expired.paymentProblem', { store: t(`stores.${billing.store}`) })}
+      action={buildStoreLink(t('notices.updatePayment'))}
     />
+  ) : (
+    <Banner tone="warning" title={title} message={t('notices.expired.message')} />
   );
 }
 
@@ -90,8 +93,11 @@ export function BillingNotice({ subscription }: NoticeProps) {
   return isSameChoice(renewal, subscription) ? null : (
     <Banner
       icon="calendar-outline"
-      title={t('notices.scheduledChange.title', { date })}
-      message={t(`notices.scheduledChange.${renewal.period}`, { tier: t(`tiers.${renewal.tier}`) })}
+      title={t('notices.scheduledChange.title')}
+      message={t(`notices.scheduledChange.${renewal.period}`, {
+        tier: t(`tiers.${renewal.tier}`),
+        date,
+      })}
     />
   );
 }

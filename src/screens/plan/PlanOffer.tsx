@@ -22,15 +22,18 @@ import {
   getPaidSubscription,
   type Subscription,
 } from '../../features/plan/subscription';
+import { useHasUnconfirmedPurchase } from '../../features/plan/useUnfinishedPurchases';
 import { isOwnProfile } from '../../features/profiles/profiles';
 import { useProfiles } from '../../features/profiles/useProfiles';
 import { useServices } from '../../platform/ServicesContext';
+import { IncompletePurchase } from './IncompletePurchase';
 import { PlanBenefits } from './PlanBenefits';
 import { ExpiryNotice } from './PlanNotices';
 import { PlanPicker } from './PlanPicker';
 import { PurchaseFooter } from './PurchaseFooter';
 import { RenewalTerms } from './RenewalTerms';
 import { RestoreButton } from './RestoreButton';
+import { usePurchaseActions } from './useStoreActions';
 
 interface PlanOfferProps {
   title: string;
@@ -46,6 +49,25 @@ export function PlanOffer({ title, subscription, onConfirmed }: PlanOfferProps) 
   const products = useProducts();
   const managedProfiles = useProfiles().filter((profile) => !isOwnProfile(profile));
   const [selectedChoice, setSelectedChoice] = useState<PlanChoice>();
+  const actions = usePurchaseActions(onConfirmed);
+  const { data: isUnconfirmed, isFetching, refetch } = useHasUnconfirmedPurchase();
+
+  if (isUnconfirmed) {
+    const label = t('outcomes.unconfirmed.retry');
+    const action = { label, isLoading: isFetching, onPress: () => void refetch() };
+    return (
+      <Screen title={title}>
+        <IncompletePurchase outcome="unconfirmed" action={action} />
+      </Screen>
+    );
+  }
+  if (actions.isPaymentPending) {
+    return (
+      <Screen title={title}>
+        <IncompletePurchase outcome="purchasePending" />
+      </Screen>
+    );
+  }
 
   const current = getPaidSubscription(subscription);
   const isMember = subscription?.role === 'member';
@@ -63,12 +85,7 @@ export function PlanOffer({ title, subscription, onConfirmed }: PlanOfferProps) 
       title={title}
       footer={
         product && (
-          <PurchaseFooter
-            choice={choice}
-            product={product}
-            current={current}
-            onConfirmed={onConfirmed}
-          />
+          <PurchaseFooter choice={choice} product={product} current={current} actions={actions} />
         )
       }
     >
@@ -120,7 +137,7 @@ export function PlanOffer({ title, subscription, onConfirmed }: PlanOfferProps) 
           />
         </RowGroup>
       )}
-      <RestoreButton onRestored={onConfirmed} />
+      <RestoreButton actions={actions} />
       <RenewalTerms />
     </Screen>
   );

@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { Skeleton, SkeletonRows } from '../../components/Skeleton';
 import { useOverview } from '../../features/overview/useOverview';
+import { useIsSignedIn } from '../../features/session/hooks';
 import { LoadError } from '../shared/errorViews';
 import { CurrentPlan } from './CurrentPlan';
 import { PlanOffer } from './PlanOffer';
@@ -10,8 +12,10 @@ export function PlanScreen() {
   const { t } = useTranslation('plan');
   const { data: overview, error, isLoading, refetch } = useOverview();
   const subscription = overview?.subscription;
+  // Signing in during a purchase must not unmount the offer, which holds that purchase's state.
+  const [wasSignedInAtMount] = useState(useIsSignedIn());
 
-  if (isLoading) {
+  if (wasSignedInAtMount && isLoading) {
     return (
       <Screen title={t('title')}>
         <Skeleton height={140} />
@@ -19,7 +23,7 @@ export function PlanScreen() {
       </Screen>
     );
   }
-  if (error && !overview) {
+  if (wasSignedInAtMount && error && !overview) {
     return (
       <Screen title={t('title')}>
         <LoadError error={error} onRetry={() => void refetch()} />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useCardStyles } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
@@ -43,11 +44,13 @@ export function TierCard({ choice, product, badge, isSelected, onSelect }: TierC
       />
       <Stack fill direction={isLargeText ? 'column' : 'row'} gap="sm">
         <Stack fill={!isLargeText} gap="none">
-          <Stack direction="row" wrap gap="none" style={styles.heading}>
-            <Text variant="section">{t(`tiers.${choice.tier}`)}</Text>
-            {badge !== undefined && <Pill tone="success" label={badge} />}
-          </Stack>
+          <Text variant="section">{t(`tiers.${choice.tier}`)}</Text>
           <Text variant="secondary">{t('offer.seats', { count: SEAT_COUNTS[choice.tier] })}</Text>
+          {badge !== undefined && (
+            <View style={styles.badge}>
+              <Pill tone="success" label={badge} />
+            </View>
+          )}
         </Stack>
         <Stack gap="none" align={isLargeText ? 'flex-start' : 'flex-end'}>
           <Text variant="section">
@@ -73,5 +76,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderWidth: 2,
   },
   selectedCard: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
-  heading: { columnGap: spacing.sm },
+  badge: { marginTop: spacing.xs },
 }));

@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { useDialog } from '../../components/DialogProvider';
 import { useToast } from '../../components/ToastProvider';
 import { usePurchaseMutation, type PurchaseFlow } from '../../features/plan/hooks';
-import type { PurchaseOutcome } from '../../features/plan/purchases';
+import type { PlanChoice } from '../../features/plan/products';
+import { buyPlan, restorePlan, type PurchaseOutcome } from '../../features/plan/purchases';
 import { useRequireSignIn } from '../../features/session/useRequireSignIn';
 import { useServices } from '../../platform/ServicesContext';
 import { useShowError } from '../shared/errorViews';
 
 /** Runs a purchase or a restore after sign-in, and tells the user how it ended. */
-export function usePurchaseFlow(onConfirmed?: () => void) {
+export function usePurchaseActions(onConfirmed?: () => void) {
   const { t } = useTranslation('plan');
   const { billing } = useServices();
   const dialog = useDialog();
@@ -28,7 +29,7 @@ export function usePurchaseFlow(onConfirmed?: () => void) {
         break;
       case 'purchasePending':
       case 'unconfirmed':
-        // PurchaseFooter shows these for as long as they last.
+        // IncompletePurchase shows these for as long as they last.
         break;
       default:
         void dialog.showMessage({
@@ -49,8 +50,21 @@ export function usePurchaseFlow(onConfirmed?: () => void) {
     }
   }
 
-  return { startFlow, isRunning: mutation.isPending, outcome: mutation.data };
+  const isRestoring = mutation.isPending && mutation.variables === restorePlan;
+  return {
+    isRestoring,
+    isBuying: mutation.isPending && !isRestoring,
+    isPaymentPending: mutation.data === 'purchasePending',
+    startRestore: () => void startFlow(restorePlan, t('outcomes.restored')),
+    startPurchase: (choice: PlanChoice, isChange: boolean) =>
+      void startFlow(
+        (context) => buyPlan(context, choice, isChange),
+        isChange ? t('outcomes.changed') : t('outcomes.purchased'),
+      ),
+  };
 }
+
+export type PurchaseActions = ReturnType<typeof usePurchaseActions>;
 
 /** Returns a function that opens the store's subscription settings, or says how to find them. */
 export function useOpenStoreSettings(): () => void {
