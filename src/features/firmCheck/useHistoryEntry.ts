@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useRecordCheck } from '../messageCheck/history/useCheckHistory';
 import type { CheckRequest, CheckResult } from './types';
-import { getCheckedName, listHistoryReasons } from './wording';
+import { getCheckedName, listGivenContacts, listHistoryReasons } from './wording';
 
 /** Saves each `result` in the check history. Returns the error of a failed save, or null. */
 export function useHistoryEntry(request: CheckRequest, result: CheckResult | undefined): unknown {
@@ -11,7 +11,8 @@ export function useHistoryEntry(request: CheckRequest, result: CheckResult | und
     mutationFn: (savedResult: CheckResult) =>
       recordCheck({
         kind: 'domain' in request ? 'domain' : 'firm',
-        input: formatHistoryInput(request, savedResult),
+        // A verdict belongs to the contact details as much as to the name.
+        input: [getCheckedName(request, savedResult), ...listGivenContacts(request)].join(' · '),
         verdict: savedResult.verdict,
         reasons: listHistoryReasons(savedResult),
       }),
@@ -24,10 +25,4 @@ export function useHistoryEntry(request: CheckRequest, result: CheckResult | und
   }, [result, saveResult]);
 
   return error;
-}
-
-/** A verdict belongs to the contact details as much as to the name, so the entry shows both. */
-function formatHistoryInput(request: CheckRequest, result: CheckResult): string {
-  const contacts = 'domain' in request ? [] : [request.website, request.email, request.phone];
-  return [getCheckedName(request, result), ...contacts].filter(Boolean).join(' · ');
 }

@@ -162,6 +162,11 @@ export function getCheckedName(request: CheckRequest, result: CheckResult): stri
   return 'domain' in request ? (checkedDomain ?? request.domain) : (result.name ?? request.name);
 }
 
+export function listGivenContacts(request: CheckRequest): string[] {
+  const contacts = 'domain' in request ? [] : [request.website, request.email, request.phone];
+  return contacts.flatMap((contact) => contact || []);
+}
+
 /** Returns what the check history keeps: every finding, and each source that gave no answer. */
 export function listHistoryReasons(result: CheckResult): Reason[] {
   return [

@@ -15,9 +15,9 @@ import type { CheckRequest, CheckResult } from '../../features/firmCheck/types';
 import { useHistoryEntry } from '../../features/firmCheck/useHistoryEntry';
 import {
   describeVerdict,
-  formatFirmNumber,
   getCheckedName,
   hasFinding,
+  listGivenContacts,
 } from '../../features/firmCheck/wording';
 import { ErrorBanner } from '../shared/errorViews';
 import { useLinks } from '../shared/useLinks';
@@ -72,9 +72,11 @@ export function CheckResultView({ request, initialResult }: CheckResultViewProps
         <Text role="heading" variant="title">
           {getCheckedName(request, result)}
         </Text>
-        {!isDomainCheck && (
-          <FirmNumber number={formatFirmNumber(result.registeredFirm ?? request)} />
-        )}
+        {listGivenContacts(request).map((contact, index) => (
+          <Text key={index} variant="secondary" numberOfLines={2}>
+            {contact}
+          </Text>
+        ))}
       </Stack>
       <Findings result={result} />
       <RegisterDetails result={result} />
@@ -93,10 +95,6 @@ export function CheckResultView({ request, initialResult }: CheckResultViewProps
       <ErrorBanner error={historyError} />
     </Screen>
   );
-}
-
-function FirmNumber({ number }: { number?: string }) {
-  return number ? <Text variant="secondary">{number}</Text> : null;
 }
 
 function HelpRows() {

@@ -6,7 +6,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import type { CheckResult } from '../../features/firmCheck/types';
-import { canContactRegisteredFirm } from '../../features/firmCheck/wording';
+import { canContactRegisteredFirm, formatFirmNumber } from '../../features/firmCheck/wording';
 import { useLinks } from '../shared/useLinks';
 
 /** The register's notices and contact details. A website is text, because it may be the checked link. */
@@ -16,7 +16,7 @@ export function RegisterDetails({ result }: { result: CheckResult }) {
   if (result.registeredFirm === undefined) {
     return null;
   }
-  const { notices, websites, phones } = result.registeredFirm;
+  const { name, notices, websites, phones } = result.registeredFirm;
 
   return (
     <>
@@ -32,6 +32,7 @@ export function RegisterDetails({ result }: { result: CheckResult }) {
       {canContactRegisteredFirm(result) && websites.length + phones.length > 0 && (
         <Section title={t('register')}>
           <RowGroup>
+            <Row title={name} subtitle={formatFirmNumber(result.registeredFirm)} />
             {phones.map((phone) => (
               <HotlineRow
                 key={phone}
