@@ -18,7 +18,7 @@ export interface FitOptions {
   maxFeatureCount: number;
 }
 
-const ITERATION_COUNT = 200;
+const ITERATION_COUNT = 120;
 const LEARNING_RATE = 0.3;
 const MOMENTUM_DECAY = 0.9;
 const VARIANCE_DECAY = 0.99;

@@ -10,6 +10,8 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { messageFormSchema } from '../../features/messageCheck/messageForm';
 import { useMessageCheck } from '../../features/messageCheck/useMessageCheck';
 import type { TabScreenProps } from '../../routes/navigators';
+import { EmailBreachPanel } from '../breaches/EmailBreachPanel';
+import { FirmCheckPanel } from '../firmCheck/FirmCheckPanel';
 import { MessageForm } from './MessageForm';
 import { NewMessageResult } from './MessageResult';
 
@@ -64,6 +66,8 @@ export function CheckScreen({ navigation, route }: TabScreenProps<'Check'>) {
           <Button variant="text" label={t('result.editText')} onPress={() => showResult(null)} />
         </>
       )}
+      {segment === 'firm' && <FirmCheckPanel />}
+      {segment === 'breach' && <EmailBreachPanel />}
     </Screen>
   );
 }

@@ -35,7 +35,7 @@ export function PastCheckScreen({ navigation, route }: ScreenProps<'PastCheck'>)
       </Screen>
     );
   }
-  const { kind, input, verdict, reasons, message, createdAt } = record;
+  const { kind, input, verdict, reasons, message, firmRequest, createdAt } = record;
 
   async function deleteCheck() {
     const isConfirmed = await dialog.confirm({
@@ -52,6 +52,8 @@ export function PastCheckScreen({ navigation, route }: ScreenProps<'PastCheck'>)
   function checkAgain() {
     if (kind === 'domain') {
       navigation.replace('DomainCheck', { domain: input });
+    } else if (firmRequest) {
+      navigation.replace('FirmResult', { request: firmRequest });
     } else {
       navigation.popTo('Tabs', { screen: 'Check', params: { segment: 'firm' } });
     }

@@ -29,6 +29,17 @@ const checkRecordSchema = z.object({
       detail: z.optional(z.string()),
     }),
   ),
+  /** What to send to check the same firm again. */
+  firmRequest: z.optional(
+    z.object({
+      name: z.string(),
+      referenceNumber: z.optional(z.string()),
+      companyNumber: z.optional(z.string()),
+      website: z.optional(z.string()),
+      email: z.optional(z.string()),
+      phone: z.optional(z.string()),
+    }),
+  ),
   message: z.optional(
     z.object({
       scamKind: z.nullable(z.enum(Object.keys(SCAM_KINDS) as ScamKind[])),

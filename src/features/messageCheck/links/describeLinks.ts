@@ -9,7 +9,7 @@ export interface LinkDestination {
   brandName: string | null;
   /** The site that a redirect names as its target. */
   redirectSite: string | null;
-  /** The domain to look up, or null where its registration says nothing about the page. */
+  /** The domain to look up, or null where that would say nothing about the page. */
   checkableDomain: string | null;
 }
 
@@ -17,17 +17,18 @@ function describeLink(link: AssessedLink): LinkDestination {
   const { host, category, brand } = link;
   const target = category === 'redirect' ? findEmbeddedHost(link) : null;
   const destination = target ?? host;
+  // The registration of a shortener or a publishing service says nothing about one of its pages.
   const isSharedDomain =
-    destination.isHostedSite ||
     category === 'shortened' ||
-    category === 'userContent' ||
+    (category === 'userContent' && !host.isHostedSite) ||
     (category === 'redirect' && target === null);
   return {
     site: host.site,
     category,
     brandName: brand?.name ?? null,
     redirectSite: target?.site ?? null,
-    checkableDomain: isSharedDomain ? null : destination.registrableDomain,
+    checkableDomain:
+      isSharedDomain || destination.registrableDomain === null ? null : destination.site,
   };
 }
 

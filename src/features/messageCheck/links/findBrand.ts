@@ -13,6 +13,7 @@ export interface DomainOwner {
 
 /** A shorter keyword, such as "ups", occurs inside unrelated words. */
 const MIN_DISTINCTIVE_KEYWORD_LENGTH = 5;
+const MIN_EMBEDDED_KEYWORD_LENGTH = 7;
 const DOMAIN_LISTS: DomainList[] = ['domains', 'unconfirmedDomains', 'userContentDomains'];
 const BAIT_PATTERN = new RegExp(HOST_BAIT_WORDS.join('|'));
 
@@ -65,6 +66,13 @@ function isPlausibleBrandSite(host: Host, keyword: string): boolean {
   );
 }
 
+/** Whether `word` is `keyword`, alone or joined to a bait word, as in "hmrcrefund" or "myhsbc". */
+function isKeywordWithBait(word: string, keyword: string): boolean {
+  const unprefixedWord = word.replace(/^(?:my|uk|online|secure)/, '');
+  const rest = unprefixedWord.slice(keyword.length);
+  return unprefixedWord.startsWith(keyword) && (rest === '' || rest.search(BAIT_PATTERN) === 0);
+}
+
 /** Returns the brand whose name an unlisted `host` borrows. */
 export function findImitatedBrand(host: Host): Brand | null {
   const name = foldText(host.unicodeName).replace(/^www\./, '');
@@ -79,8 +87,14 @@ export function findImitatedBrand(host: Host): Brand | null {
       return false;
     }
     if (text.length < MIN_DISTINCTIVE_KEYWORD_LENGTH) {
-      const isAffix = (word: string) => word.startsWith(text) || word.endsWith(text);
-      return isSuspicious && (words.includes(text) || (text.length > 3 && words.some(isAffix)));
+      return isSuspicious && words.some((word) => isKeywordWithBait(word, text));
+    }
+    // Across a word boundary, a short skeleton matches by chance: "schoolcloud" contains "lcloud".
+    if (!ownName.includes(text) && text.length < MIN_EMBEDDED_KEYWORD_LENGTH) {
+      const skeletons = words.map(toSkeleton);
+      return skeletons.some((_, index) =>
+        skeletons.slice(index).join('').startsWith(keywordSkeleton),
+      );
     }
     // A brand's name also occurs in unrelated names, such as "revolution" and "halifax-plumbing".
     const isDisguised = !ownName.includes(text) || host.name !== host.unicodeName;
