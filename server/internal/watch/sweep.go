@@ -24,11 +24,13 @@ import (
 // SourceShare is Watch's part of the breach source's rate limit. The rest is left for users' own checks.
 const SourceShare = 0.8
 
+// SweepInterval is how often the catalogue is read.
+const SweepInterval = 15 * time.Minute
+
 const (
 	// dailyJobHour is in UTC.
 	dailyJobHour      = 8
 	sweepLockName     = "watch sweep"
-	addressPageSize   = 1000
 	lookupConcurrency = 32
 	// maxConsecutiveFailures ends a sweep during an outage. The next sweep finds the same addresses due.
 	maxConsecutiveFailures = 50
@@ -49,20 +51,24 @@ func (s *Service) runDailyJob(ctx context.Context) error {
 
 // runSweepJob looks up what a catalogue change has made due, and whatever the last daily job left undone.
 func (s *Service) runSweepJob(ctx context.Context) error {
+	return s.runSweep(ctx, GetLatestDailyJobTime(s.core.Clock.Now()))
+}
+
+// GetLatestDailyJobTime returns the last time, up to now, for which the daily job was scheduled.
+func GetLatestDailyJobTime(now time.Time) time.Time {
 	const offset = dailyJobHour * time.Hour
-	latestDailyJob := s.core.Clock.Now().Add(-offset).Truncate(clock.Day).Add(offset)
-	return s.runSweep(ctx, latestDailyJob)
+	return now.Add(-offset).Truncate(clock.Day).Add(offset)
 }
 
 // runSweep looks up each watched address that has not been checked since dueBefore, or since the catalogue
 // last changed. Its steps are independent, so a provider outage does not hold back reminders.
 func (s *Service) runSweep(ctx context.Context, dueBefore time.Time) error {
 	return database.WithAdvisoryLock(ctx, s.core.DB, sweepLockName, func() error {
-		run := &sweep{Service: s, id: uuid.New()}
+		run := &sweep{Service: s, id: uuid.New(), dueBefore: dueBefore}
 		return errors.Join(
 			s.queueNotices(ctx, run.id),
 			s.breaches.RefreshCatalogue(ctx),
-			run.checkDueAddresses(ctx, dueBefore),
+			run.checkDueAddresses(ctx),
 		)
 	})
 }
@@ -71,6 +77,7 @@ func (s *Service) runSweep(ctx context.Context, dueBefore time.Time) error {
 type sweep struct {
 	*Service
 	id                  uuid.UUID
+	dueBefore           time.Time
 	checkedCount        atomic.Int64
 	failedCount         atomic.Int64
 	consecutiveFailures atomic.Int64
@@ -78,19 +85,19 @@ type sweep struct {
 	resumeAt atomic.Int64
 }
 
-func (s *sweep) checkDueAddresses(ctx context.Context, dueBefore time.Time) error {
+func (s *sweep) checkDueAddresses(ctx context.Context) error {
 	latestChange, err := breach.GetLatestChange(s.core.DB.WithContext(ctx))
 	if err != nil {
 		return err
 	}
-	if latestChange.After(dueBefore) {
-		dueBefore = latestChange
+	if latestChange.After(s.dueBefore) {
+		s.dueBefore = latestChange
 	}
 
 	lookups, lookupCtx := errgroup.WithContext(ctx)
 	// One slot is for the dispatcher.
 	lookups.SetLimit(lookupConcurrency + 1)
-	lookups.Go(func() error { return s.dispatchLookups(lookupCtx, lookups, dueBefore) })
+	lookups.Go(func() error { return s.dispatchLookups(lookupCtx, lookups) })
 	err = lookups.Wait()
 
 	checkedCount, failedCount := s.checkedCount.Load(), s.failedCount.Load()
@@ -103,34 +110,27 @@ func (s *sweep) checkDueAddresses(ctx context.Context, dueBefore time.Time) erro
 	return err
 }
 
-// dispatchLookups starts one lookup for each distinct due address, a page at a time and at the allowed rate.
-func (s *sweep) dispatchLookups(ctx context.Context, lookups *errgroup.Group, dueBefore time.Time) error {
-	for cursor := ""; ; {
-		addresses, err := s.listDueAddresses(ctx, dueBefore, cursor)
-		if err != nil || len(addresses) == 0 {
-			return err
-		}
-		for _, address := range addresses {
-			if err := s.waitForLookupSlot(ctx); err != nil {
-				return err
-			}
-			lookups.Go(func() error { return s.checkAddress(ctx, address) })
-		}
-		cursor = addresses[len(addresses)-1]
-	}
-}
-
-func (s *sweep) listDueAddresses(ctx context.Context, dueBefore time.Time, cursor string) ([]string, error) {
+// dispatchLookups starts one lookup for each distinct due address, at the allowed rate. The address that
+// has waited longest goes first, so sweeps that are cut short still reach every address in turn.
+func (s *sweep) dispatchLookups(ctx context.Context, lookups *errgroup.Group) error {
 	var addresses []string
-	err := selectWatchedEmails(s.core.DB.WithContext(ctx), s.core.Clock.Now()).
-		Where("emails.address > ?", cursor).
-		Where("emails.last_checked_at IS NULL OR emails.last_checked_at < ?", dueBefore).
-		Distinct().Order("emails.address").Limit(addressPageSize).
+	err := s.selectDueEmails(ctx).Group("emails.address").Order("min(emails.last_checked_at) NULLS FIRST").
 		Pluck("emails.address", &addresses).Error
 	if err != nil {
-		return nil, fmt.Errorf("list due addresses: %w", err)
+		return fmt.Errorf("list due addresses: %w", err)
 	}
-	return addresses, nil
+	for _, address := range addresses {
+		if err := s.waitForLookupSlot(ctx); err != nil {
+			return err
+		}
+		lookups.Go(func() error { return s.checkAddress(ctx, address) })
+	}
+	return nil
+}
+
+func (s *sweep) selectDueEmails(ctx context.Context) *gorm.DB {
+	return selectWatchedEmails(s.core.DB.WithContext(ctx), s.core.Clock.Now()).
+		Where("emails.last_checked_at IS NULL OR emails.last_checked_at < ?", s.dueBefore)
 }
 
 func (s *sweep) waitForLookupSlot(ctx context.Context) error {
@@ -143,6 +143,11 @@ func (s *sweep) waitForLookupSlot(ctx context.Context) error {
 
 // checkAddress returns an error only to end the sweep. A failed lookup leaves the address due.
 func (s *sweep) checkAddress(ctx context.Context, address string) error {
+	// A sweep can take hours, and an address whose consent has gone since it began must not reach the source.
+	var dueCount int64
+	if err := s.selectDueEmails(ctx).Where("emails.address = ?", address).Count(&dueCount).Error; err != nil || dueCount == 0 {
+		return err
+	}
 	result, err := s.lookUpWithRetries(ctx, address)
 	if errors.Is(err, problem.ErrProviderUnavailable) && ctx.Err() == nil {
 		s.failedCount.Add(1)

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"net/http"
 	"sync"
+	"sync/atomic"
 	"testing"
 	"time"
 
@@ -20,6 +21,7 @@ import (
 	"hearthwatch/server/internal/server"
 	"hearthwatch/server/internal/watch"
 	"hearthwatch/server/test/fake"
+	"hearthwatch/server/test/fixture"
 	"hearthwatch/server/test/testserver"
 )
 
@@ -262,4 +264,35 @@ func TestSimultaneousSweepsLookAnAddressUpOnce(t *testing.T) {
 	sweeps.Wait()
 
 	require.Equal(t, 1, s.Breaches.GetLookupCount(address))
+}
+
+func TestAddressIsNotLookedUpIfConsentEndsWhileItWaitsItsTurn(t *testing.T) {
+	t.Parallel()
+	s, _ := newWatchFixture(t, func(dependencies *server.Dependencies) { dependencies.Watch.SourceRequestsPerMinute = 40 })
+	bob := addWatcher(s, "bob@example.com")
+	bob.CheckEmail(bob.emailID).RequireSuccess()
+	s.Breaches.SetBeforeLookup(func(context.Context, string) error {
+		bob.SetWatchConsent(bob.profileID, false)
+		return nil
+	})
+
+	s.RunJob(watch.DailyJob)
+
+	require.Equal(t, 1, s.Breaches.GetLookupCount("bob@example.com"))
+}
+
+func TestSweepGivesUpDuringAnOutage(t *testing.T) {
+	t.Parallel()
+	const addressCount = 300
+	s := testserver.New(t)
+	require.NoError(t, fixture.SeedWatchers(s.DB, 1, addressCount, s.Clock.Now()))
+	var lookupCount atomic.Int64
+	s.Breaches.SetBeforeLookup(func(context.Context, string) error {
+		lookupCount.Add(1)
+		return context.DeadlineExceeded
+	})
+
+	require.Error(t, s.App.Scheduler.RunJob(t.Context(), watch.DailyJob))
+
+	require.Less(t, int(lookupCount.Load()), addressCount/2)
 }

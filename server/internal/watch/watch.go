@@ -67,8 +67,9 @@ func New(core *core.Core, breaches *breach.Service, dependencies Dependencies) *
 		linkKey:      core.Secret.Derive("address owner link"),
 		lookupRate:   newLookupLimiter(dependencies.SourceRequestsPerMinute),
 	}
-	core.Scheduler.Add(jobs.ScheduledJob{Name: DailyJob, Cron: fmt.Sprintf("0 %d * * *", dailyJobHour), Run: service.runDailyJob})
-	core.Scheduler.Add(jobs.ScheduledJob{Name: SweepJob, Cron: "*/15 * * * *", RunAtStart: true, Run: service.runSweepJob})
+	dailyCron, sweepCron := fmt.Sprintf("0 %d * * *", dailyJobHour), fmt.Sprintf("*/%d * * * *", SweepInterval/time.Minute)
+	core.Scheduler.Add(jobs.ScheduledJob{Name: DailyJob, Cron: dailyCron, Run: service.runDailyJob})
+	core.Scheduler.Add(jobs.ScheduledJob{Name: SweepJob, Cron: sweepCron, RunAtStart: true, Run: service.runSweepJob})
 	jobs.AddWorker(core.Queue, service.deliverMail)
 	jobs.AddWorker(core.Queue, service.deliverPush)
 	core.Metrics.AddGauge(metrics.Gauge{

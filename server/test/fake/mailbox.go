@@ -2,11 +2,14 @@ package fake
 
 import (
 	"context"
+	"regexp"
 	"slices"
 	"sync"
 
 	"hearthwatch/server/internal/mail"
 )
+
+var codePattern = regexp.MustCompile(`code is ([0-9]{6})`)
 
 // Mailbox is a mail.Sender that keeps what it is sent.
 type Mailbox struct {
@@ -49,4 +52,14 @@ func (m *Mailbox) GetMessages() []mail.Message {
 // GetMessagesTo returns the messages sent to address, oldest first.
 func (m *Mailbox) GetMessagesTo(address string) []mail.Message {
 	return slices.DeleteFunc(m.GetMessages(), func(message mail.Message) bool { return message.To != address })
+}
+
+// GetLatestCode returns the six-digit code that was last mailed to address, or "".
+func (m *Mailbox) GetLatestCode(address string) string {
+	for _, message := range slices.Backward(m.GetMessagesTo(address)) {
+		if match := codePattern.FindStringSubmatch(message.Body); match != nil {
+			return match[1]
+		}
+	}
+	return ""
 }

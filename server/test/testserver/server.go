@@ -5,7 +5,6 @@ package testserver
 import (
 	"context"
 	"log/slog"
-	"regexp"
 	"strings"
 	"sync"
 	"testing"
@@ -21,8 +20,6 @@ import (
 )
 
 const queueTimeout = 30 * time.Second
-
-var codePattern = regexp.MustCompile(`\b[0-9]{6}\b`)
 
 // Server is one test's server.
 type Server struct {
@@ -74,12 +71,12 @@ func (s *Server) SignInWithPlan(address string, tier api.SubscriptionTier) *Clie
 	return client
 }
 
-// GetLatestCode returns the six-digit code in the latest mail to address.
+// GetLatestCode returns the six-digit code that was last mailed to address.
 func (s *Server) GetLatestCode(address string) string {
 	s.t.Helper()
-	messages := s.Mailbox.GetMessagesTo(address)
-	require.NotEmpty(s.t, messages, "no mail was sent to %s", address)
-	return codePattern.FindString(messages[len(messages)-1].Body)
+	code := s.Mailbox.GetLatestCode(address)
+	require.NotEmpty(s.t, code, "no code was sent to %s", address)
+	return code
 }
 
 // RunJob runs the scheduled job called name, and requires it to succeed.
