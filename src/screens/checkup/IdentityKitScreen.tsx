@@ -54,7 +54,7 @@ export function IdentityKitScreen({ navigation, route }: ScreenProps<'IdentityKi
       title={t('title')}
       footer={<Button label={t('locked.action')} onPress={() => navigation.navigate('Plan')} />}
     >
-      <EmptyState icon="id-card-outline" title={t('locked.title')} message={t('locked.message')} />
+      <EmptyState icon="finger-print-outline" title={t('locked.title')} message={t('locked.message')} />
       <Card>
         <BulletList items={[t('locked.reports'), t('locked.cifas'), t('locked.profiles')]} />
       </Card>
