@@ -4,6 +4,7 @@ import {
   addManagedProfile,
   buyPlan,
   countDaysIntoHold,
+  createMember,
   fetchSubscription,
 } from '../../fixtures/plan';
 import { renderSignedInApp, setUpServer } from '../../support/setUpServer';
@@ -177,5 +178,53 @@ describe('seats', () => {
 
     await app.findByText('1 person has no place');
     expect(app.getByText('Over the limit, so no Watch')).toBeOnTheScreen();
+  });
+});
+
+describe('member', () => {
+  async function createHousehold() {
+    const organiser = await createOrganiser('household.month');
+    return { organiser, member: await createMember(getServer(), organiser) };
+  }
+
+  test('sees the plan without its payment controls', async () => {
+    const app = await openPlan((await createHousehold()).member);
+
+    await app.findByText('Paid for by your organiser');
+
+    expect(app.queryByRole('link', { name: /^Cancel or update payment/ })).toBeNull();
+  });
+
+  test('is told when a downgrade leaves no seat for them', async () => {
+    const { organiser, member } = await createHousehold();
+    await buyPlan(organiser, 'single.month');
+
+    const app = await openPlan(member);
+
+    expect(await app.findByText('This plan no longer has a place for you')).toBeOnTheScreen();
+  });
+
+  test('is told when the household’s plan has ended', async () => {
+    const { organiser, member } = await createHousehold();
+    await getServer().console.post('/store-events', {
+      email: organiser.user.email,
+      event: 'refund',
+    });
+
+    const app = await openPlan(member);
+
+    expect(await app.findByText(/^Your household’s plan ended on/)).toBeOnTheScreen();
+  });
+
+  test('can buy a plan of their own after a warning', async () => {
+    const { member } = await createHousehold();
+    const app = await openPlan(member);
+    await app.press('Get your own plan');
+    await app.findByText('You’ll leave your household');
+
+    await app.press('Subscribe');
+
+    await app.findByText(/^Renews on/);
+    expect(await fetchSubscription(member)).toMatchObject({ role: 'organiser', tier: 'single' });
   });
 });

@@ -1,5 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import { addManagedProfile, buyPlan, countDaysIntoHold } from '../../fixtures/plan';
+import {
+  addManagedProfile,
+  addOwnProfile,
+  buyPlan,
+  countDaysIntoHold,
+  createMember,
+} from '../../fixtures/plan';
 import type { SceneApp, SceneContext, Scenes } from '../scene';
 
 const EMAIL = 'sam@example.com';
@@ -8,10 +13,7 @@ const RELATIVES = ['Nan', 'Grandad Joe', 'Priya', 'Uncle Bartholomew-Fitzgerald'
 async function signIn({ startServer }: SceneContext) {
   const server = await startServer();
   const account = await server.signIn(EMAIL);
-  await account.api.PUT('/profiles/{profileId}', {
-    params: { path: { profileId: randomUUID() } },
-    body: { displayName: 'Sam', isAdult: true, managed: false },
-  });
+  await addOwnProfile(account, 'Sam');
   return { server, account };
 }
 
@@ -48,6 +50,7 @@ export const scenes: Scenes = {
     await app.press('Subscribe');
     await app.waitForText('Purchase cancelled');
     await app.capture('purchase-cancelled');
+    await app.page.getByText('Purchase cancelled').waitFor({ state: 'hidden' });
     await app.steer(({ billing }) => billing.setNextPurchaseOutcome('pending'));
     await app.press('Subscribe');
     await app.waitForText('Waiting for your payment');
@@ -87,6 +90,22 @@ export const scenes: Scenes = {
     const app = await openPlan(await context.launch({ account }));
     await app.waitForText('1 person has no place');
     await app.capture('over-limit');
+  },
+
+  async member(context) {
+    const { server, account } = await signIn(context);
+    await buyPlan(account, 'household.year');
+    const member = await createMember(server, account);
+    const app = await openPlan(await context.launch({ account: member }));
+    await app.waitForText('Organised by Sam');
+    await app.capture('member');
+    await app.press('Get your own plan');
+    await app.waitForText('You’ll leave your household');
+    await app.capture('member-own-plan');
+    await buyPlan(account, 'single.year');
+    const uncoveredApp = await openPlan(await context.launch({ account: member }));
+    await uncoveredApp.waitForText('This plan no longer has a place for you');
+    await uncoveredApp.capture('member-over-limit');
   },
 
   async lapse(context) {
