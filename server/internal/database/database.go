@@ -97,5 +97,8 @@ func IsUnavailable(err error) bool {
 		return false
 	}
 	var networkError net.Error
-	return errors.As(err, &networkError) || errors.Is(err, driver.ErrBadConn) || errors.Is(err, io.ErrUnexpectedEOF)
+	// The driver's connection errors, such as "conn closed", have this method.
+	var connectionError interface{ SafeToRetry() bool }
+	return errors.As(err, &networkError) || errors.As(err, &connectionError) ||
+		errors.Is(err, driver.ErrBadConn) || errors.Is(err, io.ErrUnexpectedEOF)
 }

@@ -2,6 +2,7 @@ package server
 
 import (
 	"context"
+	"database/sql"
 	"errors"
 	"fmt"
 	"log/slog"
@@ -78,7 +79,7 @@ func observeRequest(core *core.Core, routes routeTable) gin.HandlerFunc {
 		level := slog.LevelInfo
 		attributes := []any{"operation", operation, "status", status, "duration", duration}
 		if status >= http.StatusInternalServerError {
-			level, attributes = slog.LevelError, append(attributes, "error", c.Errors.Last())
+			level, attributes = slog.LevelError, append(attributes, "error", strings.Join(c.Errors.Errors(), "; "))
 		}
 		core.Logger.Log(c.Request.Context(), level, "request", attributes...)
 	}
@@ -153,7 +154,8 @@ func toProblem(err error) *problem.Error {
 	// A foreign key fails when another request has just deleted the record that this one refers to.
 	case errors.Is(err, gorm.ErrRecordNotFound), errors.Is(err, gorm.ErrForeignKeyViolated):
 		return problem.ErrNotFound
-	case errors.Is(err, context.DeadlineExceeded), database.IsUnavailable(err):
+	// A transaction reports ErrTxDone when the request's deadline has rolled it back.
+	case errors.Is(err, context.DeadlineExceeded), errors.Is(err, sql.ErrTxDone), database.IsUnavailable(err):
 		return problem.ErrUnavailable
 	default:
 		return problem.ErrInternal

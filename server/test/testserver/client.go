@@ -64,7 +64,7 @@ func (c *Client) Send(method, path string, body any) *Response {
 		encoded, err = json.Marshal(body)
 		assert.NoError(c.t, err)
 	}
-	request := httptest.NewRequestWithContext(c.t.Context(), method, path, bytes.NewReader(encoded))
+	request := httptest.NewRequest(method, path, bytes.NewReader(encoded))
 	maps.Copy(request.Header, c.Header)
 	if body != nil {
 		request.Header.Set("Content-Type", "application/json")
