@@ -14,6 +14,7 @@ export function useHistoryEntry(request: CheckRequest, result: CheckResult | und
         // A verdict belongs to the contact details as much as to the name.
         input: [getCheckedName(request, savedResult), ...listGivenContacts(request)].join(' · '),
         verdict: savedResult.verdict,
+        firmRequest: 'domain' in request ? undefined : request,
         reasons: listHistoryReasons(savedResult),
       }),
   });
