@@ -2,7 +2,7 @@
 // Usage: tsx scripts/scamHelp/renderLetters.ts [output directory]
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
-import { chromium } from 'playwright-core';
+
 import {
   LETTER_KINDS,
   LETTER_TITLES,
@@ -18,7 +18,7 @@ import {
   COMPLETE_DETAILS,
   LETTER_CASES,
 } from '../../test/fixtures/scamHelp';
-import { findChromium } from '../findChromium';
+import { launchBrowser } from '../../test/browser/launchBrowser';
 
 const TODAY = '2027-01-11';
 
@@ -54,7 +54,7 @@ function buildDocuments(): [name: string, html: string][] {
 
 async function writePdfs(outputDirectory: string): Promise<void> {
   mkdirSync(outputDirectory, { recursive: true });
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await launchBrowser();
   try {
     const page = await browser.newPage();
     for (const [name, html] of buildDocuments()) {

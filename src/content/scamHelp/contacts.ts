@@ -89,7 +89,7 @@ export const CONTACTS = {
   victimSupport: definePhone(
     'Victim Support',
     '0808 168 9111',
-    'Free, day and night',
+    'England and Wales. Free, day and night',
     'consumerGuides',
     ENGLAND_AND_WALES,
   ),
@@ -110,7 +110,7 @@ export const CONTACTS = {
   citizensAdvice: definePhone(
     'Citizens Advice',
     '0808 223 1133',
-    'Consumer advice',
+    'Consumer advice in England and Wales',
     'consumerGuides',
     ENGLAND_AND_WALES,
   ),

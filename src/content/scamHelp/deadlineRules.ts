@@ -110,7 +110,8 @@ const RULES = {
     actor: 'user',
     title: 'Last day for a PayPal dispute',
     startEvent: 'the first payment',
-    reason: 'PayPal’s buyer protection only covers a dispute that you open in time.',
+    reason:
+      'PayPal’s buyer protection only covers a dispute that you open in time. Once you have, add the date in your case details.',
     isListedFirst: true,
     sourceId: 'consumerGuides',
   },

@@ -1,7 +1,7 @@
 import type { ContactId } from './contacts';
 import { formatRulePeriod } from './deadlineRules';
 import type { Region } from './regions';
-import type { RightsTopicId } from './rights';
+
 import type { SourceIds } from './sources';
 
 export const SITUATIONS = [
@@ -22,9 +22,11 @@ export interface GuideStep {
   /** Stored with each tick, so it must not change. */
   id: string;
   title: string;
+  /** Shown while the region is unknown, to tell regional steps apart. */
+  regionLabel?: string;
   paragraphs: readonly string[];
   contactIds?: readonly ContactId[];
-  rightsTopicIds?: readonly RightsTopicId[];
+  hasRightsTopics?: boolean;
   /** The step shows when any of these was chosen. Absent: it always shows. */
   situations?: readonly Situation[];
   /** The step also shows while no situation is chosen. */
@@ -153,7 +155,8 @@ export const GUIDE_STEPS: readonly GuideStep[] = [
   },
   {
     id: 'reportToReportFraud',
-    title: 'Report it to Report Fraud',
+    title: 'Tell Report Fraud',
+    regionLabel: 'England, Wales and Northern Ireland',
     paragraphs: [
       'Report Fraud, which replaced Action Fraud, takes police reports for England, Wales and Northern Ireland. Keep the reference, as your bank may ask for it.',
     ],
@@ -165,7 +168,8 @@ export const GUIDE_STEPS: readonly GuideStep[] = [
   },
   {
     id: 'reportToPoliceScotland',
-    title: 'Report it to Police Scotland',
+    title: 'Tell Police Scotland',
+    regionLabel: 'Scotland',
     paragraphs: [
       'In Scotland, you report a scam to Police Scotland, not to Report Fraud. Keep the reference, as your bank may ask for it.',
     ],
@@ -177,7 +181,7 @@ export const GUIDE_STEPS: readonly GuideStep[] = [
   },
   {
     id: 'reportMessage',
-    title: 'Report the message, call or website',
+    title: 'Report the message or website',
     paragraphs: [
       'Text: forward it to 7726, which is free. For a call, text “Call” and the caller’s number to 7726.',
       'Email: forward it to report@phishing.gov.uk.',
@@ -192,7 +196,7 @@ export const GUIDE_STEPS: readonly GuideStep[] = [
     paragraphs: [
       `Your rights depend on how the money was paid, and on who made the payment. There are time limits: usually ${formatRulePeriod('appClaim')} for a transfer and ${formatRulePeriod('chargeback')} for a card chargeback.`,
     ],
-    rightsTopicIds: ['transfer', 'card', 'unauthorised', 'directDebit', 'other', 'complaint'],
+    hasRightsTopics: true,
     situations: MONEY_LOST,
     isDefault: true,
     sourceIds: ['appRules', 'cardClaims'],

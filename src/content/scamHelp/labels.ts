@@ -32,6 +32,7 @@ export const EVENT_LABELS = {
   discovered: 'Realised it was a scam',
   reported: (bank: string) => `Told ${bank}`,
   complained: (bank: string) => `Complained to ${bank}`,
+  disputed: 'Opened a PayPal dispute',
   referred: 'Went to the Financial Ombudsman',
   call: (contactName: string) => `Call with ${contactName}`,
   reply: (bank: string, outcome: string) => `Reply from ${bank}: ${outcome.toLowerCase()}`,

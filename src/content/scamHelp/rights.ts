@@ -1,5 +1,6 @@
 import type { ContactId } from './contacts';
 import { formatRulePeriod } from './deadlineRules';
+import type { Situation } from './guideSteps';
 import {
   APP_CAP,
   APP_EXCESS,
@@ -123,11 +124,14 @@ export interface RightsTopic {
   title: string;
   factIds: readonly RightsFactId[];
   contactIds?: readonly ContactId[];
+  /** The guide offers the topic for these situations. Absent: for any. */
+  situations?: readonly Situation[];
 }
 
 const TOPICS = {
   transfer: {
     title: 'I sent a bank transfer',
+    situations: ['transfer'],
     factIds: [
       'appScope',
       'appTiming',
@@ -138,13 +142,22 @@ const TOPICS = {
       'earlierTransfer',
     ],
   },
-  card: { title: 'I paid by card', factIds: ['chargeback', 'section75'] },
+  card: { title: 'I paid by card', situations: ['card'], factIds: ['chargeback', 'section75'] },
   unauthorised: {
     title: 'Someone else made the payment',
+    situations: ['moneyTaken'],
     factIds: ['unauthorisedRefund', 'unauthorisedLiability'],
   },
-  directDebit: { title: 'It was a Direct Debit', factIds: ['directDebit'] },
-  other: { title: 'I paid another way', factIds: ['paypal', 'otherPayment'] },
+  directDebit: {
+    title: 'It was a Direct Debit',
+    situations: ['moneyTaken'],
+    factIds: ['directDebit'],
+  },
+  other: {
+    title: 'I paid another way',
+    situations: ['otherPayment'],
+    factIds: ['paypal', 'otherPayment'],
+  },
   complaint: {
     title: 'The bank won’t refund me',
     factIds: ['complaint', 'ombudsman'],

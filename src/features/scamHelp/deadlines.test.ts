@@ -62,6 +62,12 @@ describe('before the bank is told', () => {
 });
 
 describe('claims', () => {
+  test('telling the bank leaves the PayPal limit open', () => {
+    expect(getOpenDates(buildCaseFile({ method: 'paypal', reportedOn: TODAY }))).toHaveProperty(
+      'paypalDispute',
+    );
+  });
+
   test('telling the bank meets the claim limit and starts the bank’s clocks', () => {
     expect(getOpenDates(buildCaseFile({ reportedOn: '2027-01-04' }))).toEqual({
       appRefund: '2027-01-11',

@@ -71,9 +71,12 @@ function listClaimLimits(file: CaseFile): Clock[] {
       return [chargeback, startClock(ruleId, firstPaidOn, isSent)];
     }
     case 'paypal': {
-      const dispute = startClock('paypalDispute', firstPaidOn, isClaimed);
+      // Telling the bank that funded the payment does not open a dispute with PayPal.
+      const isDisputed = scamCase.disputedOn !== null;
+      const dispute = startClock('paypalDispute', firstPaidOn, isDisputed);
       const notAsDescribed =
-        scamCase.deliveredOn && startClock('paypalNotAsDescribed', scamCase.deliveredOn, isClaimed);
+        scamCase.deliveredOn &&
+        startClock('paypalNotAsDescribed', scamCase.deliveredOn, isDisputed);
       return [
         notAsDescribed && getEndDate(notAsDescribed) < getEndDate(dispute)
           ? notAsDescribed

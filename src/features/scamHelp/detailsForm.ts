@@ -24,6 +24,7 @@ export function createDetailsFormSchema(clock: Clock, scamCase: ScamCase) {
       itemPricePence: allowEmpty(amountSchema),
       promisedDeliveryOn: allowEmpty(z.string()),
       deliveredOn: pastDate,
+      disputedOn: pastDate,
       reportedOn: pastDate,
       complainedOn: pastDate,
       referredOn: pastDate,
@@ -47,8 +48,8 @@ const REFERENCE_FIELDS = ['bankReference', 'policeReference'] as const;
 const SECTION_FIELDS = {
   events: [...EVENT_FIELDS, 'discoveredOn'],
   purchase: ['itemPricePence', 'promisedDeliveryOn', 'deliveredOn'],
-  report: ['reportedOn', 'bankReference'],
-  progress: ['reportedOn', ...REFERENCE_FIELDS, 'complainedOn', 'referredOn'],
+  report: ['disputedOn', 'reportedOn', 'bankReference'],
+  progress: ['disputedOn', 'reportedOn', ...REFERENCE_FIELDS, 'complainedOn', 'referredOn'],
   writer: WRITER_FIELDS,
   bankLetter: [...WRITER_FIELDS, ...EVENT_FIELDS, ...REFERENCE_FIELDS],
   ombudsmanLetter: ['complainedOn', ...WRITER_FIELDS, ...EVENT_FIELDS, ...REFERENCE_FIELDS],
@@ -66,6 +67,7 @@ function isFieldRelevant(field: DetailField, scamCase: ScamCase): boolean {
     case 'promisedDeliveryOn':
       return isPurchase && scamCase.method === 'card';
     case 'deliveredOn':
+    case 'disputedOn':
       return isPurchase && scamCase.method === 'paypal';
     default:
       return true;

@@ -1,6 +1,6 @@
 import { SUPPORT_CONTACT_IDS } from '../../content/scamHelp/contacts';
 import { SITUATIONS } from '../../content/scamHelp/guideSteps';
-import { listContacts, listGuideSteps, toggleSituation } from './guide';
+import { listContacts, listGuideSteps, listRightsTopicIds, toggleSituation } from './guide';
 
 function listStepIds(...parameters: Parameters<typeof listGuideSteps>): string[] {
   return listGuideSteps(...parameters).map(({ id }) => id);
@@ -42,6 +42,10 @@ test('lists only the support lines that serve Scotland', () => {
     'Samaritans',
     'Advice Direct Scotland',
   ]);
+});
+
+test('offers only the rights that fit the situation', () => {
+  expect(listRightsTopicIds(['card'])).toEqual(['card', 'complaint']);
 });
 
 test('choosing a loss clears "only clicked"', () => {

@@ -1,13 +1,17 @@
 import { CONTACTS, type Contact, type ContactId } from '../../content/scamHelp/contacts';
 import { GUIDE_STEPS, type GuideStep, type Situation } from '../../content/scamHelp/guideSteps';
 import type { Region } from '../../content/scamHelp/regions';
+import { RIGHTS_TOPICS, type RightsTopicId } from '../../content/scamHelp/rights';
 
 /** While `region` is unknown, the routes of every region show. */
 function servesRegion({ regions }: { regions?: readonly Region[] }, region: Region | null) {
   return !regions || !region || regions.includes(region);
 }
 
-function fitsSituations(step: GuideStep, situations: readonly Situation[]): boolean {
+function fitsSituations(
+  step: Pick<GuideStep, 'situations' | 'isDefault'>,
+  situations: readonly Situation[],
+): boolean {
   if (!step.situations) {
     return true;
   }
@@ -19,6 +23,12 @@ function fitsSituations(step: GuideStep, situations: readonly Situation[]): bool
 export function listGuideSteps(situations: readonly Situation[], region: Region | null) {
   return GUIDE_STEPS.filter(
     (step) => fitsSituations(step, situations) && servesRegion(step, region),
+  );
+}
+
+export function listRightsTopicIds(situations: readonly Situation[]): RightsTopicId[] {
+  return (Object.keys(RIGHTS_TOPICS) as RightsTopicId[]).filter((topicId) =>
+    fitsSituations({ ...RIGHTS_TOPICS[topicId], isDefault: true }, situations),
   );
 }
 

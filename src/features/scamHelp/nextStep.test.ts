@@ -30,6 +30,12 @@ test.each<[string, Partial<ScamCase>]>([
   expect(getNextStep(buildCaseFile(overrides), TODAY)).toBeNull();
 });
 
+test('does not suggest a complaint on the bank’s last day', () => {
+  expect(getNextStep(buildCaseFile({ reportedOn: '2027-01-04' }), '2027-01-11')).toMatchObject({
+    escalation: null,
+  });
+});
+
 test('asks whether a letter was sent before calling the bank late', () => {
   const letters = [buildStoredLetter('authorisedTransfer', { firstExportedOn: '2027-01-04' })];
 

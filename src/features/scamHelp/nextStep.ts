@@ -22,12 +22,9 @@ export function getNextStep(file: CaseFile, today: CalendarDate): NextStep | nul
   const hasComplained = getConfirmedDate(complaint) !== null;
 
   if (deadline && !(deadline.isProvisional && unsentLetter)) {
-    const escalationBeforeReferral = hasComplained ? null : 'complain';
-    return {
-      kind: 'recordReply',
-      deadline,
-      escalation: canRefer ? 'refer' : escalationBeforeReferral,
-    };
+    const canComplain = !hasComplained && deadline.dueOn < today;
+    const escalation = canComplain ? 'complain' : null;
+    return { kind: 'recordReply', deadline, escalation: canRefer ? 'refer' : escalation };
   }
   if (unsentLetter) {
     return { kind: 'confirmSent', letter: unsentLetter };
@@ -38,5 +35,5 @@ export function getNextStep(file: CaseFile, today: CalendarDate): NextStep | nul
   if (!hasComplained && findReplyDate(scamCase, ['partRefunded', 'refused'])) {
     return { kind: 'complain' };
   }
-  return claim === null && scamCase.replies.length === 0 ? { kind: 'tellBank' } : null;
+  return claim === null ? { kind: 'tellBank' } : null;
 }

@@ -72,6 +72,7 @@ export const scamCaseSchema = z.object({
 
   promisedDeliveryOn: optionalDate,
   deliveredOn: optionalDate,
+  disputedOn: optionalDate,
   discoveredOn: optionalDate,
   reportedOn: optionalDate,
   complainedOn: optionalDate,
@@ -141,6 +142,7 @@ export function createScamCase(basics: CaseBasics): ScamCase {
     itemPricePence: null,
     promisedDeliveryOn: null,
     deliveredOn: null,
+    disputedOn: null,
     discoveredOn: null,
     reportedOn: null,
     complainedOn: null,

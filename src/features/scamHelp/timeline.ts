@@ -78,6 +78,7 @@ export function buildTimeline({ scamCase, letters }: CaseFile, calls: readonly C
       ),
     ),
     ...listDatedEvent('discovered', 'discovery', scamCase.discoveredOn, EVENT_LABELS.discovered),
+    ...listDatedEvent('disputed', 'report', scamCase.disputedOn, EVENT_LABELS.disputed),
     ...listDatedEvent('reported', 'report', scamCase.reportedOn, EVENT_LABELS.reported(bank)),
     ...listDatedEvent('complained', 'report', scamCase.complainedOn, EVENT_LABELS.complained(bank)),
     ...listDatedEvent('referred', 'report', scamCase.referredOn, EVENT_LABELS.referred),

@@ -10,6 +10,7 @@ import {
   incidentCollection,
   letterCollection,
 } from './collections';
+import type { DetailField } from './detailsForm';
 import {
   createIncident,
   createScamCase,
@@ -23,6 +24,12 @@ import { sortByKey } from './sortByKey';
 /** Drafts of one case share a prefix, so that deleting the case deletes them too. */
 export function buildDraftId(caseId: string, formName: string): string {
   return `scamHelp:${caseId}:${formName}`;
+}
+
+function listDrafts(database: LocalDatabase, caseId: string) {
+  return database
+    .getAll(draftCollection)
+    .filter(({ id }) => id.startsWith(buildDraftId(caseId, '')));
 }
 
 function countCases(database: LocalDatabase, incidentId: string): number {
@@ -110,6 +117,29 @@ export function updateCase(
   return changeCase(database, caseId, () => changes);
 }
 
+/**
+ * Saves one section of the details. Sections share fields, so a changed field is removed from the
+ * case's other drafts, where its old value would otherwise be saved over the new one.
+ */
+export function saveDetails(
+  database: LocalDatabase,
+  scamCase: ScamCase,
+  details: Partial<Pick<ScamCase, DetailField>>,
+): Promise<void> {
+  const changedFields: string[] = (Object.keys(details) as DetailField[]).filter(
+    (field) => details[field] !== scamCase[field],
+  );
+  const draftChanges = listDrafts(database, scamCase.id).map(({ id, values }) =>
+    putRecord(draftCollection, {
+      id,
+      values: Object.fromEntries(
+        Object.entries(values).filter(([field]) => !changedFields.includes(field)),
+      ),
+    }),
+  );
+  return database.write([putRecord(caseCollection, { ...scamCase, ...details }), ...draftChanges]);
+}
+
 export function deleteCase(database: LocalDatabase, { id, incidentId }: ScamCase): Promise<void> {
   const deleteChildren = (collection: typeof callCollection | typeof letterCollection) =>
     database
@@ -122,10 +152,7 @@ export function deleteCase(database: LocalDatabase, { id, incidentId }: ScamCase
   return database.write([
     ...deleteChildren(callCollection),
     ...deleteChildren(letterCollection),
-    ...database
-      .getAll(draftCollection)
-      .filter((draft) => draft.id.startsWith(buildDraftId(id, '')))
-      .map((draft) => deleteRecord(draftCollection, draft.id)),
+    ...listDrafts(database, id).map((draft) => deleteRecord(draftCollection, draft.id)),
     ...(isIncidentShared ? [] : listIncidentDeletions(incidentId)),
     deleteRecord(caseCollection, id),
   ]);

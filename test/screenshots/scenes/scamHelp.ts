@@ -47,7 +47,7 @@ export const scenes: Scenes = {
     await app.press('Save');
     await app.press('Done: Stop all contact', 'checkbox');
     await app.press('Done: Tell your bank', 'checkbox');
-    await app.press('Report it to Police Scotland');
+    await app.press('Tell Police Scotland');
     await app.capture('guide-scotland');
     await app.press('Know your refund rights');
     await app.capture('guide-rights');
@@ -72,7 +72,8 @@ export const scenes: Scenes = {
     await app.capture('case-new');
     await app.press('Complaint to your bank');
     await app.capture('letter-question');
-    await app.press('The account holder');
+    await app.press('I did');
+    await app.capture('letter-question-2');
     await app.press('Someone else’s UK account');
     await app.press('Yes');
     await app.capture('letter-blanks');
@@ -83,6 +84,9 @@ export const scenes: Scenes = {
   async openCase(context) {
     const app = await launchOnCase(context, { ...COMPLETE_DETAILS, reportedOn: '2027-01-04' });
     await app.capture('guide-with-case');
+    await app.openTab('Home');
+    await app.capture('home-next-deadline');
+    await app.openTab('Scam help');
     await app.press('£2,450.00');
     await app.capture('case');
     await app.press('Bank’s latest date');

@@ -18,9 +18,16 @@ const SECTIONS = [
   { section: 'writer', icon: 'home-outline' },
 ] as const;
 
-function AnswerField({ answer, ...question }: QuestionProps & { answer: string | null }) {
-  const { label, options, onChange } = useQuestion(question);
-  return <ChoiceField label={label} options={options} value={answer} onChange={onChange} />;
+function AnswerField({ file, questionId }: QuestionProps) {
+  const { label, options, onChange } = useQuestion({ file, questionId });
+  return (
+    <ChoiceField
+      label={label}
+      options={options}
+      value={file.scamCase[questionId]}
+      onChange={onChange}
+    />
+  );
 }
 
 export function CaseDetailsScreen({ navigation, file }: CaseScreenProps<'ScamCaseDetails'>) {
@@ -65,12 +72,7 @@ export function CaseDetailsScreen({ navigation, file }: CaseScreenProps<'ScamCas
       </RowGroup>
       <Section title={t('details.answers')}>
         {listQuestions(scamCase).map((questionId) => (
-          <AnswerField
-            key={questionId}
-            caseId={caseId}
-            questionId={questionId}
-            answer={scamCase[questionId]}
-          />
+          <AnswerField key={questionId} file={file} questionId={questionId} />
         ))}
       </Section>
     </Screen>

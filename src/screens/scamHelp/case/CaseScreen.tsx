@@ -88,7 +88,7 @@ export function CaseScreen({ navigation, file }: CaseScreenProps<'ScamCase'>) {
       {nextStep && (!questionId || nextStep.kind !== 'tellBank') && (
         <NextStepCard file={file} step={nextStep} />
       )}
-      {questionId && <QuestionCard caseId={caseId} questionId={questionId} />}
+      {questionId && <QuestionCard file={file} questionId={questionId} />}
       {!isClosed && <DeadlinesSection file={file} />}
       <CallsSection caseId={caseId} />
       <RepliesSection file={file} />

@@ -14,7 +14,7 @@ import {
   type DetailValues,
 } from '../../../features/scamHelp/detailsForm';
 import { useToday } from '../../../features/scamHelp/hooks';
-import { buildDraftId, updateCase } from '../../../features/scamHelp/writes';
+import { buildDraftId, saveDetails } from '../../../features/scamHelp/writes';
 import { useServices } from '../../../platform/ServicesContext';
 import { useDatabase } from '../../../storage/hooks';
 import { useDraftForm } from '../../../storage/useDraftForm';
@@ -33,6 +33,7 @@ const FIELD_INPUTS: Record<DetailField, 'pastDate' | 'anyDate' | TextInputProps>
   itemPricePence: AMOUNT_INPUT_PROPS,
   promisedDeliveryOn: 'anyDate',
   deliveredOn: 'pastDate',
+  disputedOn: 'pastDate',
   reportedOn: 'pastDate',
   complainedOn: 'pastDate',
   referredOn: 'pastDate',
@@ -81,7 +82,7 @@ export function CaseSectionScreen({ route, file }: CaseScreenProps<'ScamCaseSect
     <DraftFormScreen
       title={t(`sections.${section}`)}
       draft={draft}
-      onSave={(changes) => updateCase(database, scamCase.id, changes)}
+      onSave={(details) => saveDetails(database, scamCase, details)}
     >
       <Text color="textSecondary">{t('intro')}</Text>
       {fields.map((name) => {

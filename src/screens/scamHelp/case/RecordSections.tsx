@@ -106,6 +106,11 @@ export function LettersSection({ file }: { file: CaseFile }) {
   const { t } = useTranslation('scamHelp', { keyPrefix: 'letters' });
   const navigation = useNavigation();
 
+  const kinds = listLetterKinds(file);
+  if (kinds.length === 0) {
+    return null;
+  }
+
   function describeStatus(letter: Letter | undefined): string {
     if (letter?.sentOn) {
       return t('sentOn', { date: formatShortDate(letter.sentOn) });
@@ -119,7 +124,7 @@ export function LettersSection({ file }: { file: CaseFile }) {
   return (
     <Section title={t('title')}>
       <RowGroup>
-        {listLetterKinds(file).map((kind) => {
+        {kinds.map((kind) => {
           const letter = findLetter(file, kind);
           return (
             <Row

@@ -2,10 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../components/Chips';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Checkbox } from '../../../components/Checkbox';
 import { Field } from '../../../components/Field';
 import { FormChoiceField, FormRadioList, FormTextField } from '../../../components/FormFields';
-import { Stack } from '../../../components/Stack';
+
 import { SITUATIONS } from '../../../content/scamHelp/guideSteps';
 import { REGIONS } from '../../../content/scamHelp/regions';
 import { usePreferences } from '../../../features/preferences/preferences';
@@ -17,6 +19,7 @@ import { buildDraftId, updateIncident } from '../../../features/scamHelp/writes'
 import type { ScreenProps } from '../../../routes/navigators';
 import { useDatabase } from '../../../storage/hooks';
 import { useDraftForm } from '../../../storage/useDraftForm';
+import { spacing } from '../../../theme/tokens';
 import { DraftFormScreen } from '../shared/DraftFormScreen';
 
 const PERSONS = ['me', 'someoneElse'] as const;
@@ -50,16 +53,16 @@ export function IncidentScreen({ route }: ScreenProps<'ScamIncident'>) {
       onSave={(answers) => updateIncident(database, incident, answers)}
     >
       <Field label={t('incident.situationsLabel')}>
-        <Stack direction="row" gap="sm" wrap>
+        <Card style={styles.situations}>
           {SITUATIONS.map((situation) => (
-            <Chip
+            <Checkbox
               key={situation}
               label={t(`situations.${situation}`)}
-              isSelected={situations.value.includes(situation)}
-              onPress={() => situations.onChange(toggleSituation(situations.value, situation))}
+              value={situations.value.includes(situation)}
+              onChange={() => situations.onChange(toggleSituation(situations.value, situation))}
             />
           ))}
-        </Stack>
+        </Card>
       </Field>
       <FormRadioList
         control={control}
@@ -86,3 +89,5 @@ export function IncidentScreen({ route }: ScreenProps<'ScamIncident'>) {
     </DraftFormScreen>
   );
 }
+
+const styles = StyleSheet.create({ situations: { gap: spacing.xs, paddingVertical: spacing.sm } });

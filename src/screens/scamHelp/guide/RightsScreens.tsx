@@ -16,10 +16,10 @@ function FactCards({ factIds }: { factIds: readonly RightsFactId[] }) {
   return factIds.map((factId) => (
     <Card key={factId}>
       <Stack gap="xs">
-        <Text role="heading" variant="section">
+        <Text role="heading" variant="section" color="primary">
           {RIGHTS_FACTS[factId].title}
         </Text>
-        <Text color="textSecondary">{RIGHTS_FACTS[factId].text}</Text>
+        <Text>{RIGHTS_FACTS[factId].text}</Text>
       </Stack>
     </Card>
   ));
@@ -36,12 +36,13 @@ export function RightsTopicScreen({ route }: ScreenProps<'ScamRights'>) {
   );
 }
 
-export function CaseRightsScreen({ file: { scamCase } }: CaseScreenProps<'ScamCaseRights'>) {
+export function CaseRightsScreen({ file }: CaseScreenProps<'ScamCaseRights'>) {
+  const { scamCase } = file;
   const { t } = useTranslation('scamHelp');
   const questionId = findUnansweredQuestion(scamCase);
   return (
     <Screen title={t('rights.title')}>
-      {questionId && <QuestionCard caseId={scamCase.id} questionId={questionId} />}
+      {questionId && <QuestionCard file={file} questionId={questionId} />}
       <FactCards factIds={listCaseRights(scamCase)} />
       <ContactRows contacts={listContacts(RIGHTS_TOPICS.complaint.contactIds ?? [], null)} />
       <Disclaimer />

@@ -8,10 +8,10 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { TextLink } from '../../../components/TextLink';
-import type { GuideStep } from '../../../content/scamHelp/guideSteps';
+import type { GuideStep, Situation } from '../../../content/scamHelp/guideSteps';
 import type { Region } from '../../../content/scamHelp/regions';
 import { RIGHTS_TOPICS } from '../../../content/scamHelp/rights';
-import { listContacts, listGuideSteps } from '../../../features/scamHelp/guide';
+import { listContacts, listGuideSteps, listRightsTopicIds } from '../../../features/scamHelp/guide';
 import type { Incident } from '../../../features/scamHelp/records';
 import { setStepCompleted, startIncident } from '../../../features/scamHelp/writes';
 import { useServices } from '../../../platform/ServicesContext';
@@ -19,25 +19,30 @@ import { useDatabase } from '../../../storage/hooks';
 import { useShowError } from '../../shared/errorViews';
 import { ContactRows } from '../shared/ContactRows';
 
-function StepBody({ step, region }: { step: GuideStep; region: Region | null }) {
+interface StepBodyProps {
+  step: GuideStep;
+  situations: readonly Situation[];
+  region: Region | null;
+}
+
+function StepBody({ step, situations, region }: StepBodyProps) {
   const navigation = useNavigation();
   return (
     <>
       {step.paragraphs.map((paragraph) => (
-        <Text key={paragraph} color="textSecondary">
-          {paragraph}
-        </Text>
+        <Text key={paragraph}>{paragraph}</Text>
       ))}
       <ContactRows contacts={listContacts(step.contactIds ?? [], region)} />
       <RowGroup>
-        {step.rightsTopicIds?.map((topicId) => (
-          <Row
-            key={topicId}
-            title={RIGHTS_TOPICS[topicId].title}
-            arrow="chevron"
-            onPress={() => navigation.navigate('ScamRights', { topicId })}
-          />
-        ))}
+        {step.hasRightsTopics &&
+          listRightsTopicIds(situations).map((topicId) => (
+            <Row
+              key={topicId}
+              title={RIGHTS_TOPICS[topicId].title}
+              arrow="chevron"
+              onPress={() => navigation.navigate('ScamRights', { topicId })}
+            />
+          ))}
       </RowGroup>
     </>
   );
@@ -97,6 +102,7 @@ export function StepsSection({ incident, region, caseId }: StepsSectionProps) {
           <CollapsibleStep
             key={step.id}
             title={step.title}
+            subtitle={region ? undefined : step.regionLabel}
             isExpanded={step.id === expandedStepId}
             onExpandedChange={(isExpanded) => setExpandedStepId(isExpanded ? step.id : null)}
             tick={{
@@ -105,7 +111,7 @@ export function StepsSection({ incident, region, caseId }: StepsSectionProps) {
                 setStepCompleted(database, incident, step.id, isDone).catch(showError),
             }}
           >
-            <StepBody step={step} region={region} />
+            <StepBody step={step} situations={situations} region={region} />
           </CollapsibleStep>
         ))}
         <Row

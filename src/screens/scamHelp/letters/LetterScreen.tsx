@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { useDialog } from '../../../components/DialogProvider';
@@ -8,7 +9,7 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { BLANKS } from '../../../content/scamHelp/letters/facts';
+
 import { LETTER_TITLES, type LetterKind } from '../../../content/scamHelp/letters/kinds';
 import { letterCollection } from '../../../features/scamHelp/collections';
 import { canReferToOmbudsman } from '../../../features/scamHelp/deadlines';
@@ -43,7 +44,7 @@ function LetterBuilder({ file, kind }: { file: CaseFile; kind: LetterKind }) {
   const { exportLetter, isExporting } = useLetterExport(letter);
   const { caseId, editedBody, sentOn } = letter;
   const body = getLetterBody(letter);
-  const blanks = listBlanks(body).map((blankId) => BLANKS[blankId]);
+  const blanks = listBlanks(body);
   const followsCase = editedBody === null && sentOn === null;
 
   const openEditor = () => navigation.navigate('ScamLetterEdit', { caseId, kind });
@@ -67,6 +68,11 @@ function LetterBuilder({ file, kind }: { file: CaseFile; kind: LetterKind }) {
     }
   }
 
+  const actions = [
+    { label: t('edit'), icon: 'create-outline', onPress: openEditor },
+    { label: t('share'), icon: 'paper-plane-outline', onPress: () => exportLetter('text') },
+    { label: t('copy'), icon: 'copy-outline', onPress: () => exportLetter('clipboard') },
+  ] as const;
   const needsFilling = blanks.length > 0 && !(isOutdated && followsCase);
 
   return (
@@ -102,7 +108,7 @@ function LetterBuilder({ file, kind }: { file: CaseFile; kind: LetterKind }) {
         <Banner
           tone="warning"
           title={t('blanksTitle', { count: blanks.length })}
-          message={blanks.join(', ')}
+          message={t('blanksMessage')}
         />
       )}
       <RowGroup>
@@ -125,27 +131,11 @@ function LetterBuilder({ file, kind }: { file: CaseFile; kind: LetterKind }) {
         )}
       </RowGroup>
       <Stack direction="row" gap="sm" wrap>
-        <Button
-          label={t('edit')}
-          icon="create-outline"
-          variant="tinted"
-          isCompact
-          onPress={openEditor}
-        />
-        <Button
-          label={t('share')}
-          icon="paper-plane-outline"
-          variant="tinted"
-          isCompact
-          onPress={() => exportLetter('text')}
-        />
-        <Button
-          label={t('copy')}
-          icon="copy-outline"
-          variant="tinted"
-          isCompact
-          onPress={() => exportLetter('clipboard')}
-        />
+        {actions.map((action) => (
+          <View key={action.label} style={styles.action}>
+            <Button {...action} variant="tinted" isCompact />
+          </View>
+        ))}
       </Stack>
       <LetterPreview body={body} />
       {isStored && (
@@ -172,9 +162,11 @@ export function LetterScreen({ route, file }: CaseScreenProps<'ScamLetter'>) {
     return (
       <Screen title={t('questionTitle')}>
         <Text color="textSecondary">{t('questionIntro')}</Text>
-        <QuestionCard caseId={scamCase.id} questionId={questionId} />
+        <QuestionCard file={file} questionId={questionId} />
       </Screen>
     );
   }
   return <LetterBuilder file={file} kind={kind} />;
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

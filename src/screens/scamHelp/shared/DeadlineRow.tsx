@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Pill } from '../../../components/Pill';
@@ -45,7 +46,8 @@ export function DeadlinePills({ deadline }: { deadline: Deadline }) {
 }
 
 function DateTile({ deadline }: { deadline: Deadline }) {
-  const tone = getTone(countDaysLeft(deadline, useToday()));
+  const today = useToday();
+  const tone = getTone(countDaysLeft(deadline, today));
   const { tint } = getToneColors(useTheme(), tone);
   const date = toLocalDate(deadline.dueOn);
   return (
@@ -53,8 +55,8 @@ function DateTile({ deadline }: { deadline: Deadline }) {
       <Text variant="rowTitle" color={tone} maxFontSizeMultiplier={1.3}>
         {format(date, 'd')}
       </Text>
-      <Text variant="caption" color={tone} maxFontSizeMultiplier={1.3}>
-        {format(date, 'MMM')}
+      <Text variant="caption" color={tone} align="center" maxFontSizeMultiplier={1.3}>
+        {format(date, isSameYear(date, toLocalDate(today)) ? 'MMM' : 'MMM\nyyyy')}
       </Text>
     </View>
   );

@@ -1,25 +1,38 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import type { Option } from '../../../components/option';
-import { QUESTION_ANSWERS, type QuestionId } from '../../../features/scamHelp/records';
+import { TextLink } from '../../../components/TextLink';
+import {
+  QUESTION_ANSWERS,
+  type CaseFile,
+  type QuestionId,
+} from '../../../features/scamHelp/records';
+import { listQuestions } from '../../../features/scamHelp/rights';
 import { updateCase } from '../../../features/scamHelp/writes';
 import { useDatabase } from '../../../storage/hooks';
 import { useShowError } from '../../shared/errorViews';
 import { PromptCard } from './PromptCard';
 
 export interface QuestionProps {
-  caseId: string;
+  file: CaseFile;
   questionId: QuestionId;
 }
 
-/** Returns the text and options of a question, and a function that stores an answer. */
-export function useQuestion({ caseId, questionId }: QuestionProps) {
-  const { t } = useTranslation('scamHelp');
+function useSaveAnswer(caseId: string) {
   const database = useDatabase();
   const showError = useShowError();
-  const answerLabels: Record<string, string> = t(`questions.${questionId}.answers`, {
-    returnObjects: true,
-  });
+  return (questionId: QuestionId, answer: string | null) =>
+    void updateCase(database, caseId, { [questionId]: answer }).catch(showError);
+}
+
+/** Returns the text and options of a question, and a function that stores an answer. */
+export function useQuestion({ file, questionId }: QuestionProps) {
+  const { t } = useTranslation('scamHelp');
+  const saveAnswer = useSaveAnswer(file.scamCase.id);
+  const answerLabels: Record<string, string> = {
+    ...t(`questions.${questionId}.answers`, { returnObjects: true }),
+    ...(file.personName ? t('questions.answersOnBehalf', { returnObjects: true }) : {}),
+  };
   return {
     label: t(`questions.${questionId}.label`),
     hint: t(`questions.${questionId}.hint`),
@@ -27,16 +40,23 @@ export function useQuestion({ caseId, questionId }: QuestionProps) {
       value,
       label: answerLabels[value] ?? value,
     })),
-    onChange: (answer: string) =>
-      void updateCase(database, caseId, { [questionId]: answer }).catch(showError),
+    onChange: (answer: string) => saveAnswer(questionId, answer),
   };
 }
 
-export function QuestionCard(props: QuestionProps) {
+export function QuestionCard({ file, questionId }: QuestionProps) {
   const { t } = useTranslation('scamHelp');
-  const { label, hint, options, onChange } = useQuestion(props);
+  const { label, hint, options, onChange } = useQuestion({ file, questionId });
+  const saveAnswer = useSaveAnswer(file.scamCase.id);
+  const questionIds = listQuestions(file.scamCase);
+  const index = questionIds.indexOf(questionId);
+  const previousQuestionId = questionIds[index - 1];
   return (
-    <PromptCard eyebrow={t('questions.eyebrow')} title={label} message={hint}>
+    <PromptCard
+      eyebrow={t('questions.eyebrow', { number: index + 1, total: questionIds.length })}
+      title={label}
+      message={hint}
+    >
       {options.map((option) => (
         <Button
           key={option.value}
@@ -46,6 +66,13 @@ export function QuestionCard(props: QuestionProps) {
           onPress={() => onChange(option.value)}
         />
       ))}
+      {previousQuestionId && (
+        <TextLink
+          label={t('questions.previous')}
+          align="center"
+          onPress={() => saveAnswer(previousQuestionId, null)}
+        />
+      )}
     </PromptCard>
   );
 }
