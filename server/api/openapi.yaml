@@ -562,7 +562,7 @@ paths:
       tags: [household]
       description: >-
         Stores a 7-day, single-use invite. Codes: `planRequired`, `organiserOnly`, `noSeatAvailable`,
-        `keyVersionStale`, `inviteCodeTaken`.
+        `ownProfileRequired`, `keyVersionStale`, `inviteCodeTaken`.
       requestBody:
         required: true
         content:
@@ -614,8 +614,8 @@ paths:
       operationId: saveHouseholdKeys
       tags: [household]
       description: >-
-        With the current `keyVersion`, adds envelopes. With the next one, creates or rotates the key, which
-        replaces every envelope and revokes open invites. Codes: `planRequired`, `organiserOnly`,
+        Adds envelopes of the current `keyVersion`. With `isNewKey` and the next version, creates or rotates the
+        key, which replaces every envelope and revokes open invites. Codes: `planRequired`, `organiserOnly`,
         `keyVersionStale`.
       requestBody:
         required: true
@@ -632,7 +632,7 @@ paths:
       tags: [household]
       description: >-
         Turns the user's own score sharing on or off. Off deletes the stored score. Codes: `planRequired`,
-        `adultsOnly`.
+        `ownProfileRequired`, `adultsOnly`.
       requestBody:
         required: true
         content:
@@ -1391,8 +1391,9 @@ components:
     HouseholdKeys:
       type: object
       additionalProperties: false
-      required: [keyVersion, envelopes]
+      required: [keyVersion, isNewKey, envelopes]
       properties:
+        isNewKey: { type: boolean }
         keyVersion: { $ref: '#/components/schemas/KeyVersion' }
         envelopes: { type: array, maxItems: 20, items: { $ref: '#/components/schemas/KeyEnvelope' } }
     KeyEnvelope:

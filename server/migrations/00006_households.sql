@@ -18,6 +18,7 @@ CREATE TABLE invites (
 );
 CREATE INDEX ON invites (subscription_id);
 CREATE INDEX ON invites (reconnect_membership_id);
+CREATE INDEX ON invites (expires_at) WHERE state = 'open';
 
 CREATE TABLE member_devices (
     membership_id     uuid PRIMARY KEY REFERENCES memberships ON DELETE CASCADE,
@@ -32,3 +33,16 @@ CREATE TABLE shared_scores (
     key_version   integer NOT NULL,
     updated_at    timestamptz NOT NULL
 );
+
+-- A seat also ends through cascades (a deleted account, a move to another plan), which no handler sees.
+-- +goose StatementBegin
+CREATE FUNCTION end_score_sharing() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE profiles SET share_score = false WHERE user_id = OLD.user_id AND NOT managed;
+    UPDATE household_keys SET is_rotation_due = true WHERE subscription_id = OLD.subscription_id;
+    RETURN NULL;
+END $$;
+-- +goose StatementEnd
+
+CREATE TRIGGER end_score_sharing AFTER DELETE ON memberships
+    FOR EACH ROW WHEN (OLD.profile_id IS NULL) EXECUTE FUNCTION end_score_sharing();

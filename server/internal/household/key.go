@@ -1,0 +1,103 @@
+package household
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"net/http"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"hearthwatch/server/internal/api"
+	"hearthwatch/server/internal/auth"
+	"hearthwatch/server/internal/model"
+	"hearthwatch/server/internal/problem"
+	"hearthwatch/server/internal/subscription"
+)
+
+var errKeyVersionStale = problem.New(http.StatusConflict, api.ProblemCodeKeyVersionStale)
+
+// SaveHouseholdKeys stores envelopes of the current key, or starts the next key version with them.
+func (s *Service) SaveHouseholdKeys(ctx context.Context, request api.SaveHouseholdKeysRequestObject) (api.SaveHouseholdKeysResponseObject, error) {
+	userID := auth.GetUser(ctx).ID
+	err := s.core.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		plan, err := subscription.LockOrganisedSubscription(tx, userID, s.core.Clock.Now())
+		if err != nil {
+			return err
+		}
+		key, err := findKey(tx, plan.ID)
+		if err != nil {
+			return err
+		}
+		// Two of the organiser's phones may both create the next version. The second must fail, not join the first.
+		expectedVersion := key.KeyVersion
+		if request.Body.IsNewKey {
+			expectedVersion++
+		}
+		if request.Body.KeyVersion != expectedVersion {
+			return errKeyVersionStale
+		}
+		if request.Body.IsNewKey {
+			if err := startKeyVersion(tx, plan.ID, expectedVersion); err != nil {
+				return err
+			}
+		}
+		return storeEnvelopes(tx, plan.ID, request.Body.Envelopes)
+	})
+	if err != nil {
+		return nil, fmt.Errorf("save household keys of user %s: %w", userID, err)
+	}
+	return api.SaveHouseholdKeys204Response{}, nil
+}
+
+// startKeyVersion drops the envelopes and open invites, which hold the previous key.
+func startKeyVersion(tx *gorm.DB, subscriptionID uuid.UUID, keyVersion int) error {
+	key := model.HouseholdKey{SubscriptionID: subscriptionID, KeyVersion: keyVersion}
+	if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&key).Error; err != nil {
+		return err
+	}
+	err := tx.Model(&model.MemberDevice{}).
+		Where("membership_id IN (SELECT id FROM memberships WHERE subscription_id = ?)", subscriptionID).
+		Update("key_envelope", nil).Error
+	if err != nil {
+		return err
+	}
+	return closeInvites(tx.Where("subscription_id = ?", subscriptionID), api.InviteStateRevoked).Error
+}
+
+// storeEnvelopes skips the envelope of anyone who has left since the organiser read the household.
+func storeEnvelopes(tx *gorm.DB, subscriptionID uuid.UUID, envelopes []api.KeyEnvelope) error {
+	for _, envelope := range envelopes {
+		seat, err := findMemberSeat(tx, subscriptionID, envelope.ProfileID)
+		if errors.Is(err, gorm.ErrRecordNotFound) {
+			continue
+		}
+		if err != nil {
+			return err
+		}
+		err = tx.Model(&model.MemberDevice{}).Where("membership_id = ?", seat.ID).Update("key_envelope", envelope.Ciphertext).Error
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// findKey returns version 0 if the organiser has not created a key.
+func findKey(db *gorm.DB, subscriptionID uuid.UUID) (model.HouseholdKey, error) {
+	var key model.HouseholdKey
+	if err := db.Find(&key, "subscription_id = ?", subscriptionID).Error; err != nil {
+		return key, fmt.Errorf("find key version of household %s: %w", subscriptionID, err)
+	}
+	return key, nil
+}
+
+func requireKeyVersion(db *gorm.DB, subscriptionID uuid.UUID, keyVersion int) error {
+	key, err := findKey(db, subscriptionID)
+	if err == nil && key.KeyVersion != keyVersion {
+		return errKeyVersionStale
+	}
+	return err
+}
