@@ -7,6 +7,7 @@ export type ToolsRoutes = {
   TrustedContactForm: { contactId: string } | undefined;
   LegacyGuides: undefined;
   Backup: undefined;
+  RecoveryKey: undefined;
   Restore: undefined;
 };
 

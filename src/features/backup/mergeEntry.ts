@@ -10,7 +10,7 @@ export interface KnownVersions {
 export interface RecordChanges {
   /** Conflicting versions, stored under new IDs. */
   copies: Change[];
-  /** Records that the backup adds or updates. */
+  /** The current version of each record that is added, updated or in conflict. */
   writes: Change[];
 }
 

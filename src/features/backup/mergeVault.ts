@@ -65,7 +65,7 @@ export function mergeVault(
     if (conflicting) {
       changes.copies.push(putItem({ ...conflicting.record, id: createRecordId() }));
     }
-    if (current === backupEntry) {
+    if (current === backupEntry || conflicting) {
       changes.writes.push(putItem(current.record, current.updatedAt));
     }
   }

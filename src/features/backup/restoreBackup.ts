@@ -22,7 +22,7 @@ export interface OpenedBackup extends Omit<BackupContents, 'snapshot'> {
 }
 
 export interface RestoreSummary {
-  /** Records that the backup added or updated. */
+  /** Records that the backup added or changed, conflicts included. */
   restoredCount: number;
   /** Records that both sides had changed, and of which both versions now exist. */
   conflictCount: number;
@@ -128,7 +128,7 @@ function mergeCollection(
     if (conflicting && collection.isUserAuthored) {
       changes.copies.push(putRecord(collection, { ...conflicting.record, id: createRecordId() }));
     }
-    if (current === backupEntry) {
+    if (current === backupEntry || conflicting) {
       changes.writes.push(putRecord(collection, current.record, current.updatedAt));
     }
   }

@@ -1,5 +1,6 @@
 import { Stack, Tab } from '../../routes/navigators';
 import { BackupScreen } from './backup/BackupScreen';
+import { RecoveryKeyScreen } from './backup/RecoveryKeyScreen';
 import { RestoreScreen } from './backup/RestoreScreen';
 import { EstateEntryFormScreen } from './estate/EstateEntryFormScreen';
 import { EstateScreen } from './estate/EstateScreen';
@@ -22,6 +23,7 @@ export const toolsScreens = (
     <Stack.Screen name="TrustedContactForm" component={TrustedContactFormScreen} />
     <Stack.Screen name="LegacyGuides" component={LegacyGuidesScreen} />
     <Stack.Screen name="Backup" component={BackupScreen} />
+    <Stack.Screen name="RecoveryKey" component={RecoveryKeyScreen} />
     <Stack.Screen name="Restore" component={RestoreScreen} />
   </>
 );

@@ -24,7 +24,6 @@ import { ErrorBanner } from '../../shared/errorViews';
 import { AuthenticationNotice } from '../AuthenticationNotice';
 import { HeroHeading } from '../HeroHeading';
 import { RecoveryKeySetup } from './RecoveryKeySetup';
-import { StoredRecoveryKey } from './StoredRecoveryKey';
 
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
   const { t } = useTranslation('tools');
@@ -111,8 +110,16 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
             arrow="chevron"
             onPress={() => navigation.navigate('Restore')}
           />
+          {status.lastBackupAt !== undefined && (
+            <Row
+              icon="key-outline"
+              title={t('recoveryKey.title')}
+              subtitle={t('recoveryKey.showDetail')}
+              arrow="chevron"
+              onPress={() => navigation.navigate('RecoveryKey')}
+            />
+          )}
         </RowGroup>
-        {status.lastBackupAt !== undefined && <StoredRecoveryKey />}
       </Section>
     </Screen>
   );

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { Screen } from '../../../components/Screen';
-import { BulletList } from '../../../components/StepList';
 import { Text } from '../../../components/Text';
 import { generateRecoveryKey } from '../../../features/backup/recoveryKey';
 import { useServices } from '../../../platform/ServicesContext';
@@ -55,9 +53,6 @@ export function RecoveryKeySetup({ onSaved, onCancel }: RecoveryKeySetupProps) {
       </Text>
       <Text color="textSecondary">{t('writeMessage')}</Text>
       <RecoveryKeyCard recoveryKey={recoveryKey} />
-      <Card>
-        <BulletList items={[t('tips.paper'), t('tips.apart'), t('tips.private')]} />
-      </Card>
     </Screen>
   );
 }

@@ -17,6 +17,7 @@ import {
 } from '../../../features/backup/restoreBackup';
 import { estateEntryCollection } from '../../../features/estate/collections';
 import { caseCollection } from '../../../features/scamHelp/collections';
+import { useRequestReminderPermission } from '../../../features/scamHelp/useDeadlineReminders';
 import { vaultItemCollection } from '../../../features/vault/collections';
 import { formatTimestamp } from '../../../format/calendarDate';
 import { useServices } from '../../../platform/ServicesContext';
@@ -35,14 +36,21 @@ export function RestoreReview({ backup, onRestored, onBack }: RestoreReviewProps
   const { t } = useTranslation('tools', { keyPrefix: 'restore' });
   const { secureStore } = useServices();
   const database = useDatabase();
+  const requestReminderPermission = useRequestReminderPermission();
+  const caseCount = getBackupEntries(backup, caseCollection).length;
   const restoring = useMutation({
     mutationFn: () => restoreBackup(database, secureStore, backup),
-    onSuccess: onRestored,
+    onSuccess(summary) {
+      // A new phone schedules no deadline reminder until notifications are allowed.
+      if (caseCount > 0) {
+        requestReminderPermission();
+      }
+      onRestored(summary);
+    },
     // The cache would otherwise keep `backup`, and its keys, after this screen closes.
     gcTime: 0,
   });
 
-  const caseCount = getBackupEntries(backup, caseCollection).length;
   const vaultCount = getBackupEntries(backup, vaultItemCollection).length;
   const estateCount = getBackupEntries(backup, estateEntryCollection).length;
   const otherCount = backup.entries.length - caseCount - vaultCount - estateCount;

@@ -127,7 +127,7 @@ function RestoreResult({ restoredCount, conflictCount }: RestoreSummary) {
         icon="checkmark"
         tone="success"
         title={t('doneTitle')}
-        message={t('restored', { count: restoredCount + conflictCount })}
+        message={t('restored', { count: restoredCount })}
       />
       {conflictCount > 0 && (
         <Banner

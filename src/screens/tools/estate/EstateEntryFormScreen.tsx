@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,6 @@ import { Chip } from '../../../components/Chips';
 import { useDialog } from '../../../components/DialogProvider';
 import { Field } from '../../../components/Field';
 import { FormChoiceField, FormTextField } from '../../../components/FormFields';
-import { Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
 import { TextLink } from '../../../components/TextLink';
 import { useToast } from '../../../components/ToastProvider';
@@ -33,8 +31,8 @@ import type { ScreenProps } from '../../../routes/navigators';
 import { useDatabase, useRecord, useRecords } from '../../../storage/hooks';
 import { createRecordId } from '../../../storage/recordId';
 import { useDraftForm } from '../../../storage/useDraftForm';
-import { ErrorBanner, useShowError } from '../../shared/errorViews';
-import { DraftNotice } from '../DraftNotice';
+import { DraftFormScreen } from '../../scamHelp/shared/DraftFormScreen';
+import { useShowError } from '../../shared/errorViews';
 import { SERVICE_KIND_ICONS } from './serviceKindIcons';
 
 const KIND_OPTIONS = SERVICE_KINDS.map((kind) => ({
@@ -46,31 +44,24 @@ const KIND_OPTIONS = SERVICE_KINDS.map((kind) => ({
 const WISH_OPTIONS = WISHES.map((wish) => ({ value: wish, label: WISH_NAMES[wish] }));
 
 export function EstateEntryFormScreen({ navigation, route }: ScreenProps<'EstateEntryForm'>) {
-  const { t } = useTranslation(['tools', 'common']);
+  const { t } = useTranslation('tools');
   const database = useDatabase();
   const dialog = useDialog();
   const toast = useToast();
   const showError = useShowError();
   const entry = useRecord(estateEntryCollection, route.params?.entryId);
   const [entryId] = useState(() => entry?.id ?? createRecordId());
-  const { form, isDraftRestored, draftError, deleteDraft, discardDraft } =
-    useDraftForm<EntryFormValues>({
-      draftId: `estateEntry:${route.params?.entryId ?? 'new'}`,
-      defaultValues: entry ?? NEW_ENTRY_VALUES,
-      resolver: zodResolver(entryFormSchema),
-    });
-  const { control } = form;
-
-  const saving = useMutation({
-    async mutationFn(values: EntryFormValues) {
-      await database.put(estateEntryCollection, { ...values, id: entryId });
-      await deleteDraft();
-    },
-    onSuccess() {
-      toast.show(t('estate.entry.saved'));
-      navigation.goBack();
-    },
+  const draft = useDraftForm<EntryFormValues>({
+    draftId: `estateEntry:${route.params?.entryId ?? 'new'}`,
+    defaultValues: entry ?? NEW_ENTRY_VALUES,
+    resolver: zodResolver(entryFormSchema),
   });
+  const { control } = draft.form;
+
+  async function saveEntry(values: EntryFormValues): Promise<void> {
+    await database.put(estateEntryCollection, { ...values, id: entryId });
+    toast.show(t('estate.entry.saved'));
+  }
 
   async function confirmDeletion(service: string): Promise<void> {
     const isConfirmed = await dialog.confirm({
@@ -81,26 +72,17 @@ export function EstateEntryFormScreen({ navigation, route }: ScreenProps<'Estate
     });
     if (isConfirmed) {
       await database.delete(estateEntryCollection, entryId);
-      await deleteDraft();
+      await draft.deleteDraft();
       navigation.goBack();
     }
   }
 
   return (
-    <Screen
+    <DraftFormScreen
       title={t(route.params ? 'estate.entry.editTitle' : 'estate.entry.add')}
-      footer={
-        <>
-          <ErrorBanner error={saving.error ?? draftError} />
-          <Button
-            label={t('common:save')}
-            isLoading={saving.isPending}
-            onPress={form.handleSubmit((values) => saving.mutate(values))}
-          />
-        </>
-      }
+      draft={draft}
+      onSave={saveEntry}
     >
-      {isDraftRestored && <DraftNotice onDiscard={discardDraft} />}
       <FormTextField
         control={control}
         name="service"
@@ -142,7 +124,7 @@ export function EstateEntryFormScreen({ navigation, route }: ScreenProps<'Estate
           onPress={() => confirmDeletion(entry.service).catch(showError)}
         />
       )}
-    </Screen>
+    </DraftFormScreen>
   );
 }
 

@@ -1,10 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/FormFields';
-import { Screen } from '../../../components/Screen';
 import { useToast } from '../../../components/ToastProvider';
 import {
   trustedContactCollection,
@@ -17,11 +14,10 @@ import type { ScreenProps } from '../../../routes/navigators';
 import { useDatabase, useRecord, useRecords } from '../../../storage/hooks';
 import { createRecordId } from '../../../storage/recordId';
 import { useDraftForm } from '../../../storage/useDraftForm';
-import { ErrorBanner } from '../../shared/errorViews';
-import { DraftNotice } from '../DraftNotice';
+import { DraftFormScreen } from '../../scamHelp/shared/DraftFormScreen';
 
-export function TrustedContactFormScreen({ navigation, route }: ScreenProps<'TrustedContactForm'>) {
-  const { t } = useTranslation(['tools', 'common']);
+export function TrustedContactFormScreen({ route }: ScreenProps<'TrustedContactForm'>) {
+  const { t } = useTranslation('tools');
   const database = useDatabase();
   const toast = useToast();
   const contact = useRecord(trustedContactCollection, route.params?.contactId);
@@ -29,39 +25,24 @@ export function TrustedContactFormScreen({ navigation, route }: ScreenProps<'Tru
   const [earlierContact] = useRecords(trustedContactCollection);
   const ownProfile = useProfile(OWN_PROFILE_ID);
   const ownerName = earlierContact?.ownerName ?? ownProfile?.displayName ?? '';
-  const { form, isDraftRestored, draftError, deleteDraft, discardDraft } = useDraftForm({
+  const draft = useDraftForm({
     draftId: `trustedContact:${route.params?.contactId ?? 'new'}`,
     defaultValues: contact ?? { name: '', relationship: '', ownerName, message: '' },
     resolver: zodResolver(contactFormSchema),
   });
-  const { control } = form;
+  const { control } = draft.form;
 
-  const saving = useMutation({
-    async mutationFn(values: Omit<TrustedContact, 'id'>) {
-      await database.put(trustedContactCollection, { ...values, id: contactId });
-      await deleteDraft();
-    },
-    onSuccess() {
-      toast.show(t('estate.contact.saved'));
-      navigation.goBack();
-    },
-  });
+  async function saveContact(values: Omit<TrustedContact, 'id'>): Promise<void> {
+    await database.put(trustedContactCollection, { ...values, id: contactId });
+    toast.show(t('estate.contact.saved'));
+  }
 
   return (
-    <Screen
+    <DraftFormScreen
       title={t(route.params ? 'estate.contact.editTitle' : 'estate.addContact')}
-      footer={
-        <>
-          <ErrorBanner error={saving.error ?? draftError} />
-          <Button
-            label={t('common:save')}
-            isLoading={saving.isPending}
-            onPress={form.handleSubmit((values) => saving.mutate(values))}
-          />
-        </>
-      }
+      draft={draft}
+      onSave={saveContact}
     >
-      {isDraftRestored && <DraftNotice onDiscard={discardDraft} />}
       <FormTextField
         control={control}
         name="name"
@@ -89,6 +70,6 @@ export function TrustedContactFormScreen({ navigation, route }: ScreenProps<'Tru
         name="message"
         label={t('estate.contact.message')}
       />
-    </Screen>
+    </DraftFormScreen>
   );
 }

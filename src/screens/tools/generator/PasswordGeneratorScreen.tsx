@@ -43,7 +43,12 @@ export function PasswordGeneratorScreen() {
         value={settings.mode}
         onChange={(mode) => regenerate({ mode })}
       />
-      <SecretCard secret={secret} strength={strength} onRegenerate={() => regenerate()} />
+      <SecretCard
+        secret={secret}
+        isPassphrase={!isPassword}
+        strength={strength}
+        onRegenerate={() => regenerate()}
+      />
       {isPassword ? (
         <>
           <LengthControl

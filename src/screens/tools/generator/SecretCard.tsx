@@ -11,26 +11,19 @@ import { MONOSPACE_FONT_FAMILY } from '../monospace';
 
 interface SecretCardProps {
   secret: string;
+  isPassphrase: boolean;
   strength: Strength;
   onRegenerate: () => void;
 }
 
-export function SecretCard({ secret, strength, onRegenerate }: SecretCardProps) {
+export function SecretCard({ secret, isPassphrase, strength, onRegenerate }: SecretCardProps) {
   const { t } = useTranslation('tools', { keyPrefix: 'generator' });
   useAnnouncement(t(`strength.${strength}`));
-  // Runs of letters have even indexes, and runs of digits and symbols have odd ones.
-  const runs = secret.split(/([^A-Za-z]+)/);
 
   return (
     <HeroCard>
       <Stack direction="row" style={styles.secretRow}>
-        <Text testID="generated-secret" android_hyphenationFrequency="none" style={styles.secret}>
-          {runs.map((run, index) => (
-            <Text key={index} color={index % 2 === 0 ? 'text' : 'accent'} style={styles.run}>
-              {run}
-            </Text>
-          ))}
-        </Text>
+        <SecretText secret={secret} isPassphrase={isPassphrase} />
         <IconButton icon="refresh" label={t('regenerate')} onPress={onRegenerate} />
       </Stack>
       <ProgressBar
@@ -47,13 +40,38 @@ export function SecretCard({ secret, strength, onRegenerate }: SecretCardProps) 
   );
 }
 
+/** Lays out words or characters as separate views, because text would wrap at random symbols. */
+function SecretText({ secret, isPassphrase }: Pick<SecretCardProps, 'secret' | 'isPassphrase'>) {
+  const segments = secret.match(isPassphrase ? /[A-Za-z]+|./g : /./g) ?? [];
+  return (
+    <Stack
+      accessible
+      aria-label={segments.join(' ')}
+      testID="generated-secret"
+      fill
+      direction="row"
+      gap="none"
+      wrap
+    >
+      {segments.map((segment, index) => (
+        <Text
+          key={index}
+          color={/[A-Za-z]/.test(segment) ? 'text' : 'accent'}
+          style={styles.segment}
+        >
+          {segment}
+        </Text>
+      ))}
+    </Stack>
+  );
+}
+
 const LINE_HEIGHT = 30;
 
 const styles = StyleSheet.create({
   // Reserves two lines, so that the controls below move less as the length changes.
   secretRow: { minHeight: 2 * LINE_HEIGHT },
-  secret: { flex: 1, minWidth: 0, lineHeight: LINE_HEIGHT },
-  run: {
+  segment: {
     fontFamily: MONOSPACE_FONT_FAMILY,
     fontSize: 21,
     lineHeight: LINE_HEIGHT,

@@ -22,6 +22,7 @@ interface CodeRowProps {
 export function CodeRow({ code, number, isRevealed, onUsedChange }: CodeRowProps) {
   const { t } = useTranslation('tools', { keyPrefix: 'vault.item' });
   const copyText = useCopyText();
+  const placeholder = code.isUsed ? t('used') : MASK;
   return (
     <View style={tickRowStyles.row}>
       <Tick title={t('codeName', { number })} isDone={code.isUsed} onToggle={onUsedChange} />
@@ -29,9 +30,9 @@ export function CodeRow({ code, number, isRevealed, onUsedChange }: CodeRowProps
         <Text
           aria-label={isRevealed ? undefined : t('hiddenCode', { number })}
           color={code.isUsed ? 'textSecondary' : 'text'}
-          style={[styles.code, code.isUsed && styles.usedCode]}
+          style={[styles.code, isRevealed && code.isUsed && styles.usedCode]}
         >
-          {isRevealed ? code.value : MASK}
+          {isRevealed ? code.value : placeholder}
         </Text>
         <IconButton
           icon="copy-outline"

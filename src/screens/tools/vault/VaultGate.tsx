@@ -1,15 +1,12 @@
-import { useSyncExternalStore, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { DialogProvider } from '../../../components/DialogProvider';
 import { EmptyState } from '../../../components/EmptyState';
-import { Gradient } from '../../../components/Gradient';
-import { Logo } from '../../../components/Logo';
 import { Screen } from '../../../components/Screen';
 import { useLockoutSeconds } from '../../../features/vault/useLockoutSeconds';
-import { useServices } from '../../../platform/ServicesContext';
 import { ErrorBanner } from '../../shared/errorViews';
+import { AppSwitcherCover } from '../AppSwitcherCover';
 import { AuthenticationNotice } from '../AuthenticationNotice';
 import { KeyMissingView } from './KeyMissingView';
 import { UnlockedVaultContext, useVaultLockContext } from './vaultContext';
@@ -38,20 +35,6 @@ export function VaultGate({ children }: { children: ReactNode }) {
   return <LockedView />;
 }
 
-/** Hides the screen while the app is inactive, which is when iOS shows it in the app switcher. */
-function AppSwitcherCover() {
-  const { appState } = useServices();
-  const status = useSyncExternalStore(appState.subscribe, () => appState.getStatus());
-  if (status === 'active') {
-    return null;
-  }
-  return (
-    <Gradient testID="vault-cover" style={[StyleSheet.absoluteFill, styles.cover]}>
-      <Logo size={72} />
-    </Gradient>
-  );
-}
-
 function LockedView() {
   const { t } = useTranslation('tools', { keyPrefix: 'vault' });
   const { state, unlock } = useVaultLockContext();
@@ -76,5 +59,3 @@ function LockedView() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ cover: { alignItems: 'center', justifyContent: 'center' } });

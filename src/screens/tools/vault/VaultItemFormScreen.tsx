@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/FormFields';
 import { Screen } from '../../../components/Screen';
@@ -9,7 +10,6 @@ import { parseCodeBlock } from '../../../features/vault/codeBlock';
 import { useItemForm } from '../../../features/vault/useItemForm';
 import { useServices } from '../../../platform/ServicesContext';
 import { ErrorBanner, useShowError } from '../../shared/errorViews';
-import { DraftNotice } from '../DraftNotice';
 import { MONOSPACE_FONT_FAMILY } from '../monospace';
 import { SECRET_INPUT_PROPS } from '../secretInputProps';
 import { useUnlockedVault, type VaultScreenProps } from './vaultContext';
@@ -68,7 +68,12 @@ export function VaultItemFormScreen({ navigation, route }: VaultScreenProps<'Vau
         </>
       }
     >
-      {isDraftRestored && <DraftNotice onDiscard={discardDraft} />}
+      {isDraftRestored && (
+        <Banner
+          message={t('form.draftRestored')}
+          action={{ label: t('form.discardDraft'), onPress: () => discardDraft().catch(showError) }}
+        />
+      )}
       <FormTextField
         control={control}
         name="label"

@@ -49,7 +49,7 @@ export function VaultListScreen({ navigation }: VaultScreenProps<'VaultList'>) {
             {...SECRET_INPUT_PROPS}
             label={t('search')}
             placeholder={t('searchPlaceholder')}
-            inputMode="search"
+            returnKeyType="search"
             clearButtonMode="while-editing"
             trailing={<Icon name="search" size={20} color="textSecondary" />}
             value={query}

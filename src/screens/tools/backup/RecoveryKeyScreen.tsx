@@ -2,19 +2,21 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { useDialog } from '../../../components/DialogProvider';
-import { Row } from '../../../components/Row';
-import { RowGroup } from '../../../components/RowGroup';
+import { EmptyState } from '../../../components/EmptyState';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
 import {
   authenticateOwner,
   type AuthenticationOutcome,
 } from '../../../features/vault/authentication';
 import { useServices } from '../../../platform/ServicesContext';
 import { useShowError } from '../../shared/errorViews';
+import { AppSwitcherCover } from '../AppSwitcherCover';
 import { AuthenticationNotice } from '../AuthenticationNotice';
 import { RecoveryKeyCard } from './RecoveryKeyCard';
 
 /** Shows the phone's recovery key after authentication, since it opens backups of the vault. */
-export function StoredRecoveryKey() {
+export function RecoveryKeyScreen() {
   const { t } = useTranslation('tools', { keyPrefix: 'recoveryKey' });
   const services = useServices();
   const dialog = useDialog();
@@ -40,26 +42,35 @@ export function StoredRecoveryKey() {
     }
   }
 
-  if (recoveryKey !== null) {
+  if (recoveryKey === null) {
     return (
-      <>
-        <RecoveryKeyCard recoveryKey={recoveryKey} />
-        <Button variant="text" label={t('hide')} onPress={() => setRecoveryKey(null)} />
-      </>
+      <Screen
+        title={t('title')}
+        footer={
+          <Button
+            icon="eye-outline"
+            label={t('show')}
+            onPress={() => revealKey().catch(showError)}
+          />
+        }
+      >
+        <AuthenticationNotice outcome={outcome} />
+        <EmptyState icon="key-outline" title={t('hiddenTitle')} message={t('hiddenMessage')} />
+      </Screen>
     );
   }
   return (
     <>
-      <RowGroup>
-        <Row
-          icon="key-outline"
-          title={t('show')}
-          subtitle={t('showDetail')}
-          arrow="chevron"
-          onPress={() => revealKey().catch(showError)}
-        />
-      </RowGroup>
-      <AuthenticationNotice outcome={outcome} />
+      <Screen
+        title={t('title')}
+        footer={
+          <Button icon="eye-off-outline" label={t('hide')} onPress={() => setRecoveryKey(null)} />
+        }
+      >
+        <Text color="textSecondary">{t('writeMessage')}</Text>
+        <RecoveryKeyCard recoveryKey={recoveryKey} />
+      </Screen>
+      <AppSwitcherCover />
     </>
   );
 }
