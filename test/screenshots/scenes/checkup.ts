@@ -1,4 +1,5 @@
 import { type Choice, QUESTION_IDS, type QuestionId } from '../../../src/content/checkup/questions';
+import { createCheckedAccount } from '../../support/breachSetup';
 import type { SceneApp, Scenes } from '../scene';
 
 const NOW = '2027-01-11T09:30:00.000Z';
@@ -112,6 +113,28 @@ export const scenes: Scenes = {
     await app.press('Back');
     await app.press('Tighten your Facebook');
     await app.capture('guide-social');
+  },
+
+  async breaches({ launch, startServer }) {
+    const account = await createCheckedAccount(await startServer(), 'sam@example.com');
+    const app = await launch({ now: NOW, account, records: createRecords(MIXED_CHOICES) });
+    await app.waitForText('Leaked in a breach');
+    await app.capture('home-breached');
+    await app.press('See all');
+    await app.capture('plan-breached');
+    await app.press('Back');
+    await app.openTab('Check-up');
+    await app.press('Data breaches');
+    await app.capture('area-breached');
+  },
+
+  async nothingToFix({ launch, startServer }) {
+    const account = await createCheckedAccount(await startServer(), 'clean@example.com');
+    const app = await launch({ now: NOW, account, records: createRecords({}) });
+    await app.waitForText('Well protected');
+    await app.openTab('Check-up');
+    await app.press(/Your action plan/);
+    await app.capture('plan-empty');
   },
 
   async profiles({ launch }) {
