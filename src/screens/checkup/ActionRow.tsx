@@ -23,15 +23,16 @@ export function ActionRow({ action, checkup, hasTick = false }: ActionRowProps) 
 
   if (action.kind === 'alert') {
     const { actionTitle, breachTitle, emailAddress } = action.alert;
-    const cause = actionTitle.includes(breachTitle)
-      ? t('plan.leaked')
-      : t('plan.afterBreach', { breachTitle });
+    // Several breaches can share one piece of advice, so the title always names the breach.
+    const [title, detail] = actionTitle.includes(breachTitle)
+      ? [actionTitle, t('plan.leaked')]
+      : [t('plan.handleBreach', { breachTitle }), actionTitle];
     return (
       <Row
         icon="warning-outline"
         tone="danger"
-        title={actionTitle}
-        subtitle={emailAddress ? `${cause} · ${emailAddress}` : cause}
+        title={title}
+        subtitle={emailAddress ? `${detail} · ${emailAddress}` : detail}
         arrow="chevron"
         onPress={() => navigation.navigate('Alert', { alertId: action.id })}
       />

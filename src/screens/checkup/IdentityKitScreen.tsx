@@ -8,6 +8,7 @@ import { BulletList } from '../../components/StepList';
 import { TextLink } from '../../components/TextLink';
 import { hasActivePlan, useOverview } from '../../features/overview/useOverview';
 import type { ScreenProps } from '../../routes/navigators';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { LoadError } from '../shared/errorViews';
 import { KitChecklist } from './KitChecklist';
 import { ManagedProfileLabel } from './ManagedProfileLabel';
@@ -15,13 +16,14 @@ import { ProfileSwitcher, useSelectedProfileId } from './ProfileSwitcher';
 
 export function IdentityKitScreen({ navigation, route }: ScreenProps<'IdentityKit'>) {
   const { t } = useTranslation('checkup', { keyPrefix: 'kit' });
+  const isLargeText = useIsLargeText();
   const overview = useOverview();
   const profileId = useSelectedProfileId(route.params?.profileId);
 
   if (hasActivePlan(overview.data)) {
     return (
       <Screen
-        title={t('title')}
+        title={t(isLargeText ? 'shortTitle' : 'title')}
         action={
           <ProfileSwitcher
             profileId={profileId}
@@ -54,7 +56,11 @@ export function IdentityKitScreen({ navigation, route }: ScreenProps<'IdentityKi
       title={t('title')}
       footer={<Button label={t('locked.action')} onPress={() => navigation.navigate('Plan')} />}
     >
-      <EmptyState icon="finger-print-outline" title={t('locked.title')} message={t('locked.message')} />
+      <EmptyState
+        icon="finger-print-outline"
+        title={t('locked.title')}
+        message={t('locked.message')}
+      />
       <Card>
         <BulletList items={[t('locked.reports'), t('locked.cifas'), t('locked.profiles')]} />
       </Card>

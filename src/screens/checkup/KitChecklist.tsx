@@ -33,10 +33,7 @@ export function KitChecklist({ profileId }: { profileId: string }) {
   const showError = useShowError();
   const completions = useProfileRecords(kitCompletionCollection, profileId);
   const doneTimes = new Map(completions.map(({ stepId, doneAt }) => [stepId, doneAt]));
-  const [expandedEntry, setExpandedEntry] = useState<KitEntry | undefined>(() => {
-    const firstOpenStepId = KIT_STEP_IDS.find((stepId) => !doneTimes.has(stepId));
-    return firstOpenStepId && KIT_STEPS[firstOpenStepId];
-  });
+  const [expandedEntry, setExpandedEntry] = useState<KitEntry>();
   const progress = t('progress', { doneCount: doneTimes.size, total: KIT_STEP_IDS.length });
 
   function setStepDone(stepId: KitStepId, isDone: boolean): void {

@@ -57,6 +57,7 @@ test('Cifas is marked as a paid third party that pays no commission', async () =
 test('a step opens its statutory report', async () => {
   const app = await openKit(await createSignedInPhone({ hasPlan: true }));
 
+  await app.press('Get your Experian report');
   await app.press('Open Experian');
 
   expect(app.phone.links.openedUrls).toEqual([
