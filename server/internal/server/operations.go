@@ -43,12 +43,6 @@ type operations struct {
 	*profileOperations
 	*subscriptionOperations
 	*watchOperations
-	unimplementedOperations
-}
-
-// unimplementedOperations supplies, at a lower precedence, the operations that no domain has yet.
-type unimplementedOperations struct {
-	api.StrictServerInterface
 }
 
 type healthOperations struct {

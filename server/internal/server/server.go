@@ -69,7 +69,6 @@ func New(dependencies Dependencies) (*Server, error) {
 	authService := auth.New(shared)
 	breachService := breach.New(shared, dependencies.BreachSource)
 	subscriptionService := subscription.New(shared, dependencies.Subscription)
-	householdService := household.New(shared)
 
 	handler, err := newRouter(shared, dependencies.TrustedProxies, operations{
 		healthOperations:       healthOperations{core: shared},
@@ -80,8 +79,8 @@ func New(dependencies Dependencies) (*Server, error) {
 		watchOperations:        watch.New(shared, breachService, dependencies.Watch),
 		overviewOperations:     overview.New(shared),
 		firmOperations:         firm.New(shared, dependencies.Firm),
-		householdOperations:    householdService,
-		accountOperations:      account.New(shared, authService, householdService),
+		householdOperations:    household.New(shared),
+		accountOperations:      account.New(shared, authService),
 	})
 	if err != nil {
 		return nil, err
