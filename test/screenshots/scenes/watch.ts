@@ -1,0 +1,86 @@
+import {
+  createAccountWithEmail,
+  createProfile,
+  createWatchedAccount,
+} from '../../support/breachSetup';
+import type { Scenes } from '../scene';
+
+export const scenes: Scenes = {
+  async noPlan({ launch }) {
+    const app = await launch();
+    await app.press('Watch is off');
+    await app.capture('no-plan');
+  },
+
+  async consent({ startServer, launch }) {
+    const server = await startServer();
+    const account = await createAccountWithEmail(server, 'sam@example.com');
+    await createProfile(account, 'Nan', ['clean-nan@example.com'], { managed: true });
+    await server.console.post('/plans', { email: 'sam@example.com' });
+    const app = await launch({ account });
+    await app.press('Watch is off');
+    await app.waitForText('Who is watched');
+    await app.capture('off');
+    await app.press('Watch Nan’s emails', 'switch');
+    await app.capture('consent');
+    await app.press('Nan has agreed', 'checkbox');
+    await app.press('Turn on Watch');
+    await app.waitForText('Nearly there');
+    await app.capture('awaiting-verification');
+    await app.press('Done');
+    await app.press('Watch my emails', 'switch');
+    await app.press('I agree', 'checkbox');
+    await app.press('Turn on Watch');
+    await app.waitForText('Watch is on');
+    await app.capture('turned-on');
+    await app.press('Done');
+    await app.capture('active');
+  },
+
+  async notices({ startServer, launch }) {
+    const server = await startServer();
+    const account = await createWatchedAccount(server, 'sam@example.com');
+    const { now } = await server.console.post('/clock', { days: '3' });
+    const app = await launch({
+      account,
+      now,
+      prepare({ notifications }) {
+        notifications.permission = 'denied';
+      },
+    });
+    await app.waitForText('Notifications are off');
+    await app.capture('home-late');
+    await app.press('Watch is active');
+    await app.capture('late');
+  },
+
+  async pause({ startServer, launch }) {
+    const server = await startServer();
+    const account = await createWatchedAccount(server, 'sam@example.com');
+    const app = await launch({ account });
+    await app.waitForText('Watch is active');
+    const { now } = await server.console.post('/clock', { days: '46' });
+    await app.steer(({ network, clock, appState }, timestamp) => {
+      network.setConnected(false);
+      appState.setStatus('background');
+      clock.setNow(new Date(timestamp));
+      appState.setStatus('active');
+    }, now);
+    await app.waitForText('Watch is paused');
+    await app.capture('home-paused');
+    await app.steer(({ network }) => network.setConnected(true));
+    await app.waitForText('Watch is back on');
+    await app.capture('home-resumed');
+  },
+
+  async lapse({ startServer, launch }) {
+    const server = await startServer();
+    await createWatchedAccount(server, 'sam@example.com');
+    const { now } = await server.console.post('/clock', { days: '370' });
+    const app = await launch({ account: await server.signIn('sam@example.com'), now });
+    await app.waitForText('Watch has stopped');
+    await app.capture('home-lapsed');
+    await app.press('Watch is off');
+    await app.capture('lapsed');
+  },
+};
