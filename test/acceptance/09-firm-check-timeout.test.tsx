@@ -1,4 +1,4 @@
-import type { RunningApp } from '../support/renderApp';
+import { createPhone, renderApp, type RunningApp } from '../support/renderApp';
 import { renderSignedInApp, setUpServer } from '../support/setUpServer';
 
 const SOURCE_TITLES = {
@@ -97,3 +97,24 @@ test.each(['northgate-bonds.example', 'northgate-capital.example'])(
     expect(await findVerdict(app, 'Warning signs')).toBeOnTheScreen();
   },
 );
+
+test('checks a message’s website once the user has signed in, without opening it', async () => {
+  const email = 'link@example.com';
+  const app = await renderApp(createPhone(getServer()));
+  await app.openTab('Check');
+  await app.fill(
+    'Text, email or link',
+    'Your bond offer: https://www.northgate-bonds.example/offer',
+  );
+  await app.press('Check it');
+  await app.press('Check this website');
+
+  await app.press('Sign in');
+  await app.fill('Email address', email);
+  await app.press('Email me a code');
+  await app.findByLabelText('Six-digit code');
+  await app.fill('Six-digit code', await getServer().console.getLatestCode(email));
+
+  expect(await findVerdict(app, 'Warning signs')).toBeOnTheScreen();
+  expect(app.phone.links.openedUrls).toEqual([]);
+});

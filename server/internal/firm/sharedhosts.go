@@ -15,6 +15,9 @@ var pathHosts = []string{
 	"medium.com", "pinterest.com", "reddit.com", "snapchat.com", "t.me", "telegram.me",
 	"telegram.org", "threads.com", "threads.net", "tiktok.com", "trustpilot.com", "twitter.com",
 	"wa.me", "whatsapp.com", "x.com", "youtu.be", "youtube.com",
+	// Directories and marketplaces, whose pages small firms give the register as their website.
+	"autotrader.co.uk", "checkatrade.com", "ebay.co.uk", "gumtree.com", "unbiased.co.uk",
+	"vouchedfor.co.uk", "yell.com",
 	// Link shorteners.
 	"bit.ly", "buff.ly", "cutt.ly", "goo.gl", "is.gd", "lnkd.in", "ow.ly", "qrco.de", "rb.gy",
 	"rebrand.ly", "s.id", "shorturl.at", "t.co", "t.ly", "tiny.cc", "tinyurl.com",

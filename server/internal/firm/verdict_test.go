@@ -143,6 +143,13 @@ func TestOnlyTransientFailuresAreRetryable(t *testing.T) {
 	}
 }
 
+func TestAnotherPageOnTheRegistersSharedHostIsAMismatch(t *testing.T) {
+	answers := newGenuineEvidence(t, "yell.com/biz/acme-2", "", "")
+	answers.register.record.Websites = []string{"www.yell.com/biz/acme"}
+
+	assertResult(t, answers, api.FirmVerdictRisk, api.FirmFindingCodeWebsiteMismatch)
+}
+
 func TestWarnedProfileDoesNotCondemnItsHost(t *testing.T) {
 	warning := Warning{Title: "Apex", Contacts: []string{"facebook.com", "https://t.me/apex", "apex.pages.dev", "apex@gmail.com"}}
 

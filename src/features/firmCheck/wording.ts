@@ -89,7 +89,8 @@ function getInterpolationValues({ subject = '', date, ageDays = 0 }: Finding) {
 export function describeFinding(finding: Finding): Reason {
   const values = getInterpolationValues(finding);
   return {
-    tone: SEVERITY_TONES[finding.severity],
+    // An old domain only rules out one warning sign.
+    tone: finding.code === 'domainEstablished' ? 'neutral' : SEVERITY_TONES[finding.severity],
     title: t(`finding.${finding.code}.title`, values),
     detail: t(`finding.${finding.code}.detail`, values),
   };

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { HotlineRow } from '../../components/HotlineRow';
@@ -19,6 +20,7 @@ import {
   hasFinding,
   listGivenContacts,
 } from '../../features/firmCheck/wording';
+import type { ScreenProps } from '../../routes/navigators';
 import { ErrorBanner } from '../shared/errorViews';
 import { useLinks } from '../shared/useLinks';
 import { Findings } from './Findings';
@@ -29,6 +31,8 @@ import { WarningRow } from './WarningRow';
 
 const MAX_WARNING_ROW_COUNT = 5;
 
+type StackNavigation = ScreenProps<'FirmResult'>['navigation'];
+
 interface CheckResultViewProps {
   request: CheckRequest;
   initialResult?: CheckResult;
@@ -37,7 +41,7 @@ interface CheckResultViewProps {
 /** The whole screen of a firm or domain result, in each of its states. */
 export function CheckResultView({ request, initialResult }: CheckResultViewProps) {
   const { t } = useTranslation(['firmCheck', 'common']);
-  const navigation = useNavigation();
+  const navigation = useNavigation<StackNavigation>();
   const check = useCheckResult(request, initialResult);
   const result = check.data;
   const historyError = useHistoryEntry(request, result);
@@ -53,17 +57,27 @@ export function CheckResultView({ request, initialResult }: CheckResultViewProps
   }
 
   const verdict = describeVerdict(result);
-  const footer = result.isRetryable ? (
-    <>
-      <ErrorBanner error={check.error} />
-      <Button label={t('common:retry')} onPress={check.refetch} isLoading={check.isFetching} />
-    </>
-  ) : (
+  const hasKnownClones = hasFinding(result, 'cloneWarningExists');
+  let footer: ReactNode;
+  if (result.isRetryable) {
+    footer = (
+      <>
+        <ErrorBanner error={check.error} />
+        <Button label={t('common:retry')} onPress={check.refetch} isLoading={check.isFetching} />
+      </>
+    );
+  } else if (
+    !isDomainCheck &&
     result.verdict === 'unknown' &&
-    hasFinding(result, 'contactNotGiven') && (
-      <Button label={t('result.addContact')} onPress={navigation.goBack} />
-    )
-  );
+    hasFinding(result, 'contactNotGiven')
+  ) {
+    footer = (
+      <Button
+        label={t('result.addContact')}
+        onPress={() => navigation.popTo('FirmContact', { firm: request })}
+      />
+    );
+  }
 
   return (
     <Screen title={title} footer={footer}>
@@ -80,16 +94,9 @@ export function CheckResultView({ request, initialResult }: CheckResultViewProps
       </Stack>
       <Findings result={result} />
       <RegisterDetails result={result} />
-      {result.warnings.length > 0 && (
-        <Section title={t('result.warnings')}>
-          <RowGroup>
-            {result.warnings.slice(0, MAX_WARNING_ROW_COUNT).map((warning, index) => (
-              <WarningRow key={index} warning={warning} />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
+      {!hasKnownClones && <WarningSection title={t('result.warnings')} result={result} />}
       <SourceRows result={result} />
+      {hasKnownClones && <WarningSection title={t('result.clones')} result={result} />}
       <HelpRows />
       <Text variant="secondary">{t(isDomainCheck ? 'result.domainCredit' : 'result.credit')}</Text>
       <ErrorBanner error={historyError} />
@@ -97,9 +104,24 @@ export function CheckResultView({ request, initialResult }: CheckResultViewProps
   );
 }
 
+function WarningSection({ title, result }: { title: string; result: CheckResult }) {
+  if (result.warnings.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={title}>
+      <RowGroup>
+        {result.warnings.slice(0, MAX_WARNING_ROW_COUNT).map((warning, index) => (
+          <WarningRow key={index} warning={warning} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
 function HelpRows() {
   const { t } = useTranslation('firmCheck', { keyPrefix: 'result' });
-  const navigation = useNavigation();
+  const navigation = useNavigation<StackNavigation>();
   const { callNumber } = useLinks();
   return (
     <Section title={t('help')}>
@@ -108,7 +130,7 @@ function HelpRows() {
           icon="help-buoy-outline"
           title={t('alreadyPaid')}
           arrow="chevron"
-          onPress={() => navigation.navigate('Tabs', { screen: 'ScamHelp' }, { pop: true })}
+          onPress={() => navigation.popTo('Tabs', { screen: 'ScamHelp' })}
         />
         <HotlineRow
           title={t('helpline')}

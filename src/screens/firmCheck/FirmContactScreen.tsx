@@ -68,7 +68,6 @@ export function FirmContactScreen({ route }: ScreenProps<'FirmContact'>) {
         inputMode="tel"
         onSubmitEditing={() => void submit()}
       />
-      <Text variant="secondary">{t('hint')}</Text>
     </Screen>
   );
 }

@@ -47,16 +47,15 @@ export function FirmSearchScreen({ navigation, route }: ScreenProps<'FirmSearch'
     }
   }
 
+  function selectNone(): void {
+    navigation.navigate('FirmContact', { firm: { name: query } });
+  }
+
   return (
     <Screen
       title={t('search.title')}
       footer={
-        <Button
-          variant={candidates.length > 0 ? 'tinted' : 'primary'}
-          label={t(candidates.length > 0 ? 'search.none' : 'search.checkAnyway')}
-          trailingIcon="chevron-forward"
-          onPress={() => navigation.navigate('FirmContact', { firm: { name: query } })}
-        />
+        candidates.length === 0 && <Button label={t('search.checkAnyway')} onPress={selectNone} />
       }
     >
       <ErrorBanner error={search.error} />
@@ -98,6 +97,14 @@ export function FirmSearchScreen({ navigation, route }: ScreenProps<'FirmSearch'
         );
       })}
       {isTruncated && <Text variant="secondary">{t('search.truncated')}</Text>}
+      {candidates.length > 0 && (
+        <Button
+          variant="tinted"
+          label={t('search.none')}
+          trailingIcon="chevron-forward"
+          onPress={selectNone}
+        />
+      )}
     </Screen>
   );
 }

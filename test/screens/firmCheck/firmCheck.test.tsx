@@ -232,3 +232,11 @@ test('keeps recent warnings readable offline', async () => {
   expect(await app.findByText('You’re offline')).toBeOnTheScreen();
   expect(app.getByText('Apex Coins')).toBeOnTheScreen();
 });
+
+test('opens Scam help for someone who has already paid', async () => {
+  const { app } = await checkAcme(createCheckResult({ verdict: 'risk' }));
+
+  await app.press('I already paid');
+
+  expect(await app.findByRole('tab', { name: 'Scam help', selected: true })).toBeOnTheScreen();
+});
