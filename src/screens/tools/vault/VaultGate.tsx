@@ -53,9 +53,9 @@ function LockedView() {
         />
       }
     >
-      <EmptyState icon="lock-closed" title={t('lockedTitle')} message={t('lockedMessage')} />
       <AuthenticationNotice outcome={outcome} />
       <ErrorBanner error={error} />
+      <EmptyState icon="lock-closed" title={t('lockedTitle')} message={t('lockedMessage')} />
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import { TextField } from '../../../components/TextField';
 import { vaultItemCollection } from '../../../features/vault/collections';
 import { isRunningLow, type SealedItem } from '../../../features/vault/vaultItem';
 import { useRecords } from '../../../storage/hooks';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 import { SECRET_INPUT_PROPS } from '../secretInputProps';
 import { useUnlockedVault, useVaultLockContext, type VaultScreenProps } from './vaultContext';
 
@@ -76,6 +77,7 @@ export function VaultListScreen({ navigation }: VaultScreenProps<'VaultList'>) {
 /** Decrypts its label when the list mounts it, so rows far outside the viewport stay encrypted. */
 function ItemRow({ sealedItem, onPress }: { sealedItem: SealedItem; onPress: () => void }) {
   const { t } = useTranslation('tools', { keyPrefix: 'vault' });
+  const isLargeText = useIsLargeText();
   const itemLabel = useUnlockedVault().openLabel(sealedItem);
   if (!itemLabel?.label) {
     return (
@@ -92,7 +94,7 @@ function ItemRow({ sealedItem, onPress }: { sealedItem: SealedItem; onPress: () 
   const { label, username, codeCount, unusedCodeCount } = itemLabel;
   return (
     <Row
-      leading={<Avatar name={label} />}
+      leading={isLargeText ? undefined : <Avatar name={label} />}
       title={label}
       subtitle={username}
       trailing={
