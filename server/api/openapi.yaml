@@ -615,7 +615,7 @@ paths:
       tags: [household]
       description: >-
         Adds envelopes of the current `keyVersion`. With `isNewKey` and the next version, creates or rotates the
-        key, which replaces every envelope and revokes open invites. Codes: `planRequired`, `organiserOnly`,
+        key, which replaces every envelope, revokes open invites and deletes the scores. Codes: `planRequired`, `organiserOnly`,
         `keyVersionStale`.
       requestBody:
         required: true
@@ -884,6 +884,7 @@ components:
             The user's own profile first, then managed profiles, oldest first. Members are in
             `subscription.seats`.
         watch: { $ref: '#/components/schemas/WatchStatus' }
+        householdKey: { $ref: '#/components/schemas/HouseholdKeyStatus' }
         watchLoss: { $ref: '#/components/schemas/WatchLoss' }
         alerts:
           type: array
@@ -1318,7 +1319,20 @@ components:
     # Household
     Ciphertext: { type: string, format: byte, minLength: 4, maxLength: 1024 }
     KeyVersion: { type: integer, minimum: 1, maximum: 1000000 }
+    KeyCheck:
+      type: string
+      format: byte
+      minLength: 4
+      maxLength: 1024
+      description: A value sealed under the household key, with which a phone tests that it has that key.
     InviteLookupCode: { type: string, pattern: '^[0-9A-HJKMNP-TV-Z]{8}$' }
+    HouseholdKeyStatus:
+      type: object
+      description: Present once the organiser has created a key, so that the app reads the household only when it has to.
+      required: [keyVersion, isRotationDue]
+      properties:
+        keyVersion: { type: integer }
+        isRotationDue: { type: boolean }
     Household:
       type: object
       required: [id, role, keyVersion, isRotationDue, members, invites]
@@ -1334,6 +1348,7 @@ components:
         isRotationDue:
           type: boolean
           description: Someone has left since this key was made.
+        keyCheck: { $ref: '#/components/schemas/KeyCheck' }
         keyEnvelope: { $ref: '#/components/schemas/Ciphertext' }
         members:
           type: array
@@ -1347,8 +1362,9 @@ components:
     HouseholdMember:
       type: object
       description: Under-18s get no `score`. Only the organiser gets `device`.
-      required: [profileId, displayName, role, isAdult, joinedAt]
+      required: [profileId, displayName, role, isAdult, isSharingScore, joinedAt]
       properties:
+        isSharingScore: { type: boolean }
         profileId: { type: string, format: uuid }
         displayName: { type: string }
         role: { $ref: '#/components/schemas/SeatRole' }
@@ -1358,12 +1374,11 @@ components:
         device: { $ref: '#/components/schemas/MemberDevice' }
     MemberDevice:
       type: object
-      required: [inviteId, sealedPublicKey, hasKeyEnvelope]
+      required: [lookupCode, sealedPublicKey, hasKeyEnvelope]
       properties:
-        inviteId:
+        lookupCode:
           type: string
-          format: uuid
-          description: The invite whose secret seals the public key.
+          description: Of the invite whose secret seals the public key.
         sealedPublicKey: { $ref: '#/components/schemas/Ciphertext' }
         hasKeyEnvelope:
           type: boolean
@@ -1391,8 +1406,9 @@ components:
     HouseholdKeys:
       type: object
       additionalProperties: false
-      required: [keyVersion, isNewKey, envelopes]
+      required: [keyVersion, keyCheck, isNewKey, envelopes]
       properties:
+        keyCheck: { $ref: '#/components/schemas/KeyCheck' }
         isNewKey: { type: boolean }
         keyVersion: { $ref: '#/components/schemas/KeyVersion' }
         envelopes: { type: array, maxItems: 20, items: { $ref: '#/components/schemas/KeyEnvelope' } }

@@ -2,6 +2,7 @@
 CREATE TABLE household_keys (
     subscription_id uuid PRIMARY KEY REFERENCES subscriptions ON DELETE CASCADE,
     key_version     integer NOT NULL,
+    key_check       bytea NOT NULL,
     is_rotation_due boolean NOT NULL
 );
 
@@ -22,7 +23,7 @@ CREATE INDEX ON invites (expires_at) WHERE state = 'open';
 
 CREATE TABLE member_devices (
     membership_id     uuid PRIMARY KEY REFERENCES memberships ON DELETE CASCADE,
-    invite_id         uuid NOT NULL,
+    lookup_code       text NOT NULL,
     sealed_public_key bytea NOT NULL,
     key_envelope      bytea
 );

@@ -94,7 +94,7 @@ func TestDeletionLeavesNoneOfTheUsersRows(t *testing.T) {
 	s := testserver.New(t)
 	client := addWatchedUser(s)
 	client.AddManagedProfile("Nan")
-	client.Send(http.MethodPut, "/household/keys", api.HouseholdKeys{KeyVersion: 1, IsNewKey: true, Envelopes: []api.KeyEnvelope{}}).RequireSuccess()
+	client.Send(http.MethodPut, "/household/keys", api.HouseholdKeys{KeyVersion: 1, KeyCheck: []byte("check"), IsNewKey: true, Envelopes: []api.KeyEnvelope{}}).RequireSuccess()
 	client.Send(http.MethodPost, "/household/invites", api.InviteInput{LookupCode: "00000001", SealedKey: []byte("key"), KeyVersion: 1}).RequireSuccess()
 	s.RunJob("watch-daily")
 

@@ -36,7 +36,7 @@ func newFixture(t *testing.T) *fixture {
 }
 
 func (f *fixture) createKey(keyVersion int, envelopes ...api.KeyEnvelope) *testserver.Response {
-	keys := api.HouseholdKeys{KeyVersion: keyVersion, IsNewKey: true, Envelopes: append([]api.KeyEnvelope{}, envelopes...)}
+	keys := api.HouseholdKeys{KeyVersion: keyVersion, KeyCheck: []byte("check"), IsNewKey: true, Envelopes: append([]api.KeyEnvelope{}, envelopes...)}
 	return f.organiser.Send(http.MethodPut, "/household/keys", keys)
 }
 

@@ -47,7 +47,8 @@ type memberRow struct {
 	ProfileID       uuid.UUID
 	DisplayName     string
 	IsAdult         bool
-	InviteID        *uuid.UUID
+	ShareScore      bool
+	LookupCode      *string
 	SealedPublicKey []byte
 	KeyEnvelope     []byte
 	Ciphertext      []byte
@@ -57,8 +58,8 @@ type memberRow struct {
 
 const membersQuery = `
 SELECT memberships.user_id, memberships.role, memberships.joined_at,
-	profiles.id AS profile_id, profiles.display_name, profiles.is_adult,
-	member_devices.invite_id, member_devices.sealed_public_key, member_devices.key_envelope,
+	profiles.id AS profile_id, profiles.display_name, profiles.is_adult, profiles.share_score,
+	member_devices.lookup_code, member_devices.sealed_public_key, member_devices.key_envelope,
 	shared_scores.ciphertext, shared_scores.key_version AS score_key_version, shared_scores.updated_at AS score_updated_at
 FROM memberships
 JOIN profiles ON profiles.user_id = memberships.user_id AND NOT profiles.managed
@@ -97,6 +98,9 @@ func Read(db *gorm.DB, userID uuid.UUID, now time.Time) (api.Household, error) {
 			viewer = row
 		}
 	}
+	if key.KeyCheck != nil {
+		household.KeyCheck = &key.KeyCheck
+	}
 	if viewer.KeyEnvelope != nil {
 		household.KeyEnvelope = &viewer.KeyEnvelope
 	}
@@ -111,17 +115,18 @@ func Read(db *gorm.DB, userID uuid.UUID, now time.Time) (api.Household, error) {
 
 func toAPIMember(row, viewer memberRow) api.HouseholdMember {
 	member := api.HouseholdMember{
-		ProfileID:   row.ProfileID,
-		DisplayName: row.DisplayName,
-		Role:        row.Role,
-		IsAdult:     row.IsAdult,
-		JoinedAt:    row.JoinedAt,
+		ProfileID:      row.ProfileID,
+		DisplayName:    row.DisplayName,
+		Role:           row.Role,
+		IsAdult:        row.IsAdult,
+		JoinedAt:       row.JoinedAt,
+		IsSharingScore: row.ShareScore && row.IsAdult,
 	}
-	if row.Ciphertext != nil && row.IsAdult && viewer.IsAdult {
+	if row.Ciphertext != nil && member.IsSharingScore && viewer.IsAdult {
 		member.Score = &api.SharedScore{Ciphertext: row.Ciphertext, KeyVersion: row.ScoreKeyVersion, UpdatedAt: row.ScoreUpdatedAt}
 	}
-	if row.InviteID != nil && viewer.Role == api.SeatRoleOrganiser {
-		member.Device = &api.MemberDevice{InviteID: *row.InviteID, SealedPublicKey: row.SealedPublicKey, HasKeyEnvelope: row.KeyEnvelope != nil}
+	if row.LookupCode != nil && viewer.Role == api.SeatRoleOrganiser {
+		member.Device = &api.MemberDevice{LookupCode: *row.LookupCode, SealedPublicKey: row.SealedPublicKey, HasKeyEnvelope: row.KeyEnvelope != nil}
 	}
 	return member
 }

@@ -140,7 +140,7 @@ func TestReconnectionKeepsSeat(t *testing.T) {
 	alex.accept(invite, true).RequireSuccess()
 
 	assert.Equal(t, seatsBefore, alex.GetOverview().Subscription.Seats)
-	assert.Equal(t, invite.ID, f.organiser.getHousehold().Members[1].Device.InviteID)
+	assert.Equal(t, invite.LookupCode, f.organiser.getHousehold().Members[1].Device.LookupCode)
 }
 
 func TestReconnectionInviteWorksForNobodyElse(t *testing.T) {

@@ -105,7 +105,7 @@ func seatInvitee(tx *gorm.DB, invite model.Invite, userID uuid.UUID, acceptance 
 	if err := updateOwnProfile(tx, userID, "is_adult", acceptance.IsAdult); err != nil {
 		return err
 	}
-	device := model.MemberDevice{MembershipID: seat.ID, InviteID: invite.ID, SealedPublicKey: acceptance.SealedPublicKey}
+	device := model.MemberDevice{MembershipID: seat.ID, LookupCode: invite.LookupCode, SealedPublicKey: acceptance.SealedPublicKey}
 	return tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&device).Error
 }
 

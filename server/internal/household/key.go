@@ -40,7 +40,8 @@ func (s *Service) SaveHouseholdKeys(ctx context.Context, request api.SaveHouseho
 			return errKeyVersionStale
 		}
 		if request.Body.IsNewKey {
-			if err := startKeyVersion(tx, plan.ID, expectedVersion); err != nil {
+			newKey := model.HouseholdKey{SubscriptionID: plan.ID, KeyVersion: expectedVersion, KeyCheck: request.Body.KeyCheck}
+			if err := startKeyVersion(tx, newKey); err != nil {
 				return err
 			}
 		}
@@ -52,19 +53,19 @@ func (s *Service) SaveHouseholdKeys(ctx context.Context, request api.SaveHouseho
 	return api.SaveHouseholdKeys204Response{}, nil
 }
 
-// startKeyVersion drops the envelopes and open invites, which hold the previous key.
-func startKeyVersion(tx *gorm.DB, subscriptionID uuid.UUID, keyVersion int) error {
-	key := model.HouseholdKey{SubscriptionID: subscriptionID, KeyVersion: keyVersion}
+// startKeyVersion stores key, and drops the envelopes, scores and open invites of the previous one.
+func startKeyVersion(tx *gorm.DB, key model.HouseholdKey) error {
+	const isInHousehold = "membership_id IN (SELECT id FROM memberships WHERE subscription_id = ?)"
 	if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&key).Error; err != nil {
 		return err
 	}
-	err := tx.Model(&model.MemberDevice{}).
-		Where("membership_id IN (SELECT id FROM memberships WHERE subscription_id = ?)", subscriptionID).
-		Update("key_envelope", nil).Error
-	if err != nil {
+	if err := tx.Model(&model.MemberDevice{}).Where(isInHousehold, key.SubscriptionID).Update("key_envelope", nil).Error; err != nil {
 		return err
 	}
-	return closeInvites(tx.Where("subscription_id = ?", subscriptionID), api.InviteStateRevoked).Error
+	if err := tx.Delete(&model.SharedScore{}, isInHousehold, key.SubscriptionID).Error; err != nil {
+		return err
+	}
+	return closeInvites(tx.Where("subscription_id = ?", key.SubscriptionID), api.InviteStateRevoked).Error
 }
 
 // storeEnvelopes skips the envelope of anyone who has left since the organiser read the household.

@@ -156,3 +156,12 @@ func TestKeyVersionIsCreatedOnce(t *testing.T) {
 
 	f.createKey(1).RequireProblem(api.ProblemCodeKeyVersionStale)
 }
+
+func TestRotationDeletesScoresThatPreviousKeyOpens(t *testing.T) {
+	f := newFixture(t)
+	f.organiser.shareScore()
+
+	f.createKey(2).RequireSuccess()
+
+	assert.Zero(t, f.CountRows("shared_scores"))
+}

@@ -12,6 +12,7 @@ import (
 type HouseholdKey struct {
 	SubscriptionID uuid.UUID `gorm:"primaryKey"`
 	KeyVersion     int
+	KeyCheck       []byte
 	IsRotationDue  bool
 }
 
@@ -31,7 +32,7 @@ type Invite struct {
 // MemberDevice holds a member's sealed public key, and the household key encrypted for it.
 type MemberDevice struct {
 	MembershipID    uuid.UUID `gorm:"primaryKey"`
-	InviteID        uuid.UUID
+	LookupCode      string
 	SealedPublicKey []byte
 	KeyEnvelope     []byte
 }
