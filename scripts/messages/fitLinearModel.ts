@@ -24,17 +24,41 @@ const MOMENTUM_DECAY = 0.9;
 const VARIANCE_DECAY = 0.99;
 const BIAS_INDEX = 0;
 
-function countSamplesByFeature(samples: Sample[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const { features } of samples) {
-    features.forEach((_, name) => counts.set(name, (counts.get(name) ?? 0) + 1));
+interface FeatureStatistics {
+  name: string;
+  sampleCount: number;
+  /** The L2 penalty on the feature's weight is divided by the square of this. */
+  scale: number;
+}
+
+/** Scales each feature by its naive Bayes log-ratio, as Wang and Manning's NBSVM does. */
+function measureFeatures(samples: Sample[]): FeatureStatistics[] {
+  const countsByName = new Map<string, { scam: number; genuine: number }>();
+  for (const { features, isScam } of samples) {
+    for (const name of features.keys()) {
+      const counts = countsByName.get(name) ?? { scam: 0, genuine: 0 };
+      counts[isScam ? 'scam' : 'genuine'] += 1;
+      countsByName.set(name, counts);
+    }
   }
-  return counts;
+  const scamCount = samples.filter(({ isScam }) => isScam).length;
+  const priorOdds = scamCount / (samples.length - scamCount);
+  return [...countsByName].map(([name, { scam, genuine }]) => ({
+    name,
+    sampleCount: scam + genuine,
+    scale: (1 + Math.abs(Math.log((scam + 1) / (genuine + 1) / priorOdds))) / 2,
+  }));
 }
 
 /** Minimises the weighted logistic loss with full-batch Adam, which is deterministic. */
-function fitWeights(samples: Sample[], names: string[], regularization: number): Float64Array {
-  const indexByName = new Map(names.map((name, index) => [name, index + 1]));
+function fitWeights(
+  samples: Sample[],
+  statistics: FeatureStatistics[],
+  regularization: number,
+): Float64Array {
+  const indexByName = new Map(statistics.map(({ name }, index) => [name, index + 1]));
+  // The bias comes first and has no penalty.
+  const penalties = [0, ...statistics.map(({ scale }) => regularization / scale ** 2)];
   const rows = samples.map(({ features, isScam, weight }) => {
     const entries = [...features].filter(([name]) => indexByName.has(name));
     return {
@@ -47,14 +71,12 @@ function fitWeights(samples: Sample[], names: string[], regularization: number):
       weight,
     };
   });
-  const weights = new Float64Array(names.length + 1);
+  const weights = new Float64Array(penalties.length);
   const momentums = new Float64Array(weights.length);
   const variances = new Float64Array(weights.length);
 
   for (let iteration = 1; iteration <= ITERATION_COUNT; iteration++) {
-    const gradients = weights.map((weight, index) =>
-      index === BIAS_INDEX ? 0 : regularization * weight,
-    );
+    const gradients = weights.map((weight, index) => weight * (penalties[index] ?? 0));
     for (const { indexes, values, target, weight } of rows) {
       let score = 0;
       for (let entry = 0; entry < indexes.length; entry++) {
@@ -85,26 +107,22 @@ function fitWeights(samples: Sample[], names: string[], regularization: number):
 
 /** Fits a logistic regression, keeps its most influential features, and fits those again. */
 export function fitLinearModel(samples: Sample[], options: FitOptions): LinearModel {
-  const counts = countSamplesByFeature(samples);
-  const candidates = [...counts].filter(([, count]) => count >= options.minSampleCount);
-  let names = candidates.map(([name]) => name);
-  let weights = fitWeights(samples, names, options.regularization);
-
-  if (names.length > options.maxFeatureCount) {
-    names = candidates
-      .map(([name, count], index) => ({
-        name,
-        influence: Math.abs(weights[index + 1] ?? 0) * count ** 0.25,
-      }))
-      .sort((left, right) => right.influence - left.influence)
-      .slice(0, options.maxFeatureCount)
-      .map(({ name }) => name);
-    weights = fitWeights(samples, names, options.regularization);
-  }
+  const candidates = measureFeatures(samples).filter(
+    ({ sampleCount }) => sampleCount >= options.minSampleCount,
+  );
+  const candidateWeights = fitWeights(samples, candidates, options.regularization);
+  const selected = candidates
+    .map((feature, index) => ({
+      ...feature,
+      influence: Math.abs(candidateWeights[index + 1] ?? 0) * feature.sampleCount ** 0.25,
+    }))
+    .sort((left, right) => right.influence - left.influence)
+    .slice(0, options.maxFeatureCount);
+  const weights = fitWeights(samples, selected, options.regularization);
 
   const quantize = (index: number) => Math.round((weights[index] ?? 0) * WEIGHT_SCALE);
   return {
     bias: quantize(BIAS_INDEX),
-    weights: new Map(names.map((name, index) => [name, quantize(index + 1)])),
+    weights: new Map(selected.map(({ name }, index) => [name, quantize(index + 1)])),
   };
 }

@@ -15,15 +15,15 @@ export interface ParsedRow {
   message: Message;
 }
 
-const LINK_OPTIONS: FitOptions = { regularization: 0.1, minSampleCount: 3, maxFeatureCount: 9000 };
+const LINK_OPTIONS: FitOptions = { regularization: 0.1, minSampleCount: 3, maxFeatureCount: 8000 };
 const TEXT_OPTIONS: FitOptions = {
   regularization: 0.05,
   minSampleCount: 3,
-  maxFeatureCount: 13_000,
+  maxFeatureCount: 14_000,
 };
 const STACKING_FOLD_COUNT = 3;
 /** Business texts and link-less scams are rare in public data and common on users' phones. */
-const RARE_SEGMENT_WEIGHT = 2;
+const RARE_SEGMENT_WEIGHT = 1.5;
 
 export function parseRow(row: LabelledRow): ParsedRow {
   return { row, message: parseMessage(normalizeText(row.text).text) };

@@ -16,10 +16,10 @@ export interface Brand {
 // Sources and their checked-on date are in docs/message-check.md.
 // prettier-ignore
 export const BRANDS: Brand[] = [
-  { name: 'Barclays', aliases: 'barclays, barclaycard', hostKeywords: 'barclay', domains: 'barclays.co.uk, barclays.com, barclaycard.co.uk' },
+  { name: 'Barclays', aliases: 'barclays, barclaycard', hostKeywords: 'barclays, barclaycard', domains: 'barclays.co.uk, barclays.com, barclaycard.co.uk' },
   { name: 'HSBC', aliases: 'hsbc', hostKeywords: 'hsbc', domains: 'hsbc.co.uk, hsbc.com' },
   { name: 'first direct', aliases: 'first direct', hostKeywords: 'firstdirect', domains: 'firstdirect.com' },
-  { name: 'Lloyds', aliases: 'lloyds', hostKeywords: 'lloyds', domains: 'lloydsbank.com, lloydsbank.co.uk', unconfirmedDomains: 'lloydsbankinggroup.com, lloydspharmacy.com' },
+  { name: 'Lloyds', aliases: 'lloyds', hostKeywords: 'lloyds, lloydsbank', domains: 'lloydsbank.com, lloydsbank.co.uk', unconfirmedDomains: 'lloydsbankinggroup.com, lloydspharmacy.com, lloyds.com' },
   { name: 'Halifax', aliases: 'halifax', hostKeywords: 'halifax', domains: 'halifax.co.uk, halifax-online.co.uk' },
   { name: 'Bank of Scotland', aliases: 'bank of scotland', hostKeywords: 'bankofscotland', domains: 'bankofscotland.co.uk' },
   { name: 'NatWest', aliases: 'natwest', hostKeywords: 'natwest, nwolb', domains: 'natwest.com, nwolb.com', unconfirmedDomains: 'natwestgroup.com' },
@@ -42,7 +42,7 @@ export const BRANDS: Brand[] = [
   { name: 'Post Office', aliases: 'post office, postoffice', hostKeywords: 'postoffice', domains: 'postoffice.co.uk' },
   { name: 'Evri', aliases: 'evri, hermes', hostKeywords: 'evri, myhermes', domains: 'evri.com', unconfirmedDomains: 'evri.link, myhermes.co.uk' },
   { name: 'DPD', aliases: 'dpd', hostKeywords: 'dpd', domains: 'dpd.co.uk', unconfirmedDomains: 'dpdlocal.co.uk' },
-  { name: 'DHL', aliases: 'dhl', hostKeywords: 'dhl', domains: 'dhl.com, dhl.co.uk' },
+  { name: 'DHL', aliases: 'dhl', hostKeywords: 'dhl', domains: 'dhl.com, dhl.co.uk', unconfirmedDomains: 'dhlparcel.co.uk, dhlecommerce.co.uk' },
   { name: 'UPS', aliases: 'ups', hostKeywords: 'ups', domains: 'ups.com' },
   { name: 'FedEx', aliases: 'fedex', hostKeywords: 'fedex', domains: 'fedex.com' },
   { name: 'InPost', aliases: 'inpost', hostKeywords: 'inpost', domains: 'inpost.co.uk' },
@@ -52,7 +52,7 @@ export const BRANDS: Brand[] = [
   { name: 'DVLA', aliases: 'dvla', hostKeywords: 'dvla', domains: 'gov.uk' },
   { name: 'DWP', aliases: 'dwp, universal credit', hostKeywords: 'dwp', domains: 'gov.uk' },
   { name: 'NHS', aliases: 'nhs', hostKeywords: 'nhs', domains: 'nhs.uk, nhs.net, nhsinform.scot', unconfirmedDomains: 'nhs.scot, nhs.wales, hscni.net' },
-  { name: 'TV Licensing', aliases: 'tv licensing, tv licence, tv license', hostKeywords: 'tvlicen', domains: 'tvlicensing.co.uk' },
+  { name: 'TV Licensing', aliases: 'tv licensing, tv licence, tv license', hostKeywords: 'tvlicensing, tvlicence, tvlicense', domains: 'tvlicensing.co.uk' },
   { name: 'TfL', aliases: 'tfl, transport for london', hostKeywords: 'tfl', domains: 'tfl.gov.uk' },
   { name: 'Report Fraud', aliases: 'action fraud', hostKeywords: 'actionfraud', domains: 'police.uk' },
   { name: 'FCA', aliases: 'fca, financial conduct authority', hostKeywords: 'fca', domains: 'fca.org.uk' },

@@ -1,4 +1,4 @@
-import { REASONS } from '../../content/messageCheck/reasons';
+import { REASONS, type ReasonContent } from '../../content/messageCheck/reasons';
 import type { AssessedLink } from './links/assessLink';
 import { computeScore, type LinearModel, type Models } from './model/linearModel';
 import { extractLinkFeatures } from './model/linkFeatures';
@@ -15,13 +15,18 @@ export interface Assessment {
 }
 
 // Thresholds are log-odds, chosen by cross-validation (docs/message-check.md).
-const TEXT_RISK_THRESHOLD = 1;
-const TEXT_OK_THRESHOLD = -3;
-const LINK_RISK_THRESHOLD = 1.5;
+const TEXT_RISK_THRESHOLD = 0.9;
+const TEXT_OK_THRESHOLD = -3.5;
+const LINK_RISK_THRESHOLD = 2.25;
 const MIN_KNOWN_WORD_SHARE = 0.5;
+/** Up to this length, the words around a suspicious link say too little to outweigh it. */
+const MAX_CAPTION_TOKEN_COUNT = 10;
+const OTHER_SCRIPT_PATTERN = /[\u0370-\u1dff\u3040-\ud7ff]{2}/;
 
-export function isBareLink({ tokens }: Message): boolean {
-  return tokens.length > 0 && tokens.every(({ value }) => value === '_link');
+export function isBareLink({ text, tokens }: Message): boolean {
+  const hasOnlyLinks = tokens.length > 0 && tokens.every(({ value }) => value === '_link');
+  // Words in another script produce no tokens.
+  return hasOnlyLinks && !OTHER_SCRIPT_PATTERN.test(text);
 }
 
 /** Returns the unofficial link that `model` scores highest. */
@@ -40,13 +45,13 @@ export function findRiskiestLink(message: Message, model: LinearModel) {
 function isReadable({ text, tokens }: Message, model: LinearModel): boolean {
   const words = tokens.filter(({ value }) => !value.startsWith('_'));
   const knownWordCount = words.filter(({ value }) => model.weights.has(value)).length;
-  const hasOtherScript = /[\u0370-\u1dff\u3040-\ud7ff]{2}/.test(text);
+  const hasOtherScript = OTHER_SCRIPT_PATTERN.test(text);
   return (
     !hasOtherScript && words.length > 0 && knownWordCount >= words.length * MIN_KNOWN_WORD_SHARE
   );
 }
 
-function hasWeight(signals: Signal[], ...weights: string[]): boolean {
+function hasWeight(signals: Signal[], ...weights: ReasonContent['weight'][]): boolean {
   return signals.some(({ id }) => weights.includes(REASONS[id].weight));
 }
 
@@ -89,5 +94,7 @@ export function assessMessage(message: Message, models: Models): Assessment {
   const features = extractTextFeatures(message, namedSignals, riskiest?.score ?? null);
   const score = computeScore(models.text, features);
   signals.push(...getWordingSignals(score, isReadable(message, models.text)));
-  return { verdict: decideVerdict(signals, score >= TEXT_RISK_THRESHOLD), signals, score };
+  const isCaptionedLink = isLinkSuspicious && message.tokens.length <= MAX_CAPTION_TOKEN_COUNT;
+  const verdict = decideVerdict(signals, score >= TEXT_RISK_THRESHOLD || isCaptionedLink);
+  return { verdict, signals, score };
 }

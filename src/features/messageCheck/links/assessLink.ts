@@ -1,5 +1,6 @@
 import type { Brand } from '../../../content/messageCheck/brands';
 import { LINK_SHORTENERS, USER_CONTENT_DOMAINS } from '../../../content/messageCheck/hosts';
+import { foldText } from '../text/foldText';
 import { findEmbeddedHost, type Address } from './findAddresses';
 import { findDomainOwner, findImitatedBrand } from './findBrand';
 import type { Host } from './parseHost';
@@ -28,9 +29,11 @@ export interface AssessedLink extends Address {
 
 const REDIRECT_PATH_PATTERN = /^\/(?:url|amp|aclk|link|forms)\b|[?&](?:redirect\w*|url|goto)=/i;
 
-/** Whether a label mixes Latin with Greek, Cyrillic or Armenian, or only imitates Latin. */
-function hasMixedScripts(host: Host): boolean {
-  return /[\u0250-\u058f\u1d00-\u1d7f]/.test(host.unicodeName) && /[a-z]$/.test(host.unicodeName);
+/** Whether `host` reads as Latin but has Greek, Cyrillic, Armenian or phonetic letters. */
+function hasLookalikeLetters({ unicodeName }: Host): boolean {
+  return (
+    /[\u0250-\u058f\u1d00-\u1d7f]/.test(unicodeName) && /^[\w.-]+$/.test(foldText(unicodeName))
+  );
 }
 
 function categorizeUnlistedHost(host: Host): LinkCategory {
@@ -55,7 +58,7 @@ export function assessLink(link: Address): AssessedLink {
   const brand = owner?.brand ?? findImitatedBrand(host);
 
   function getCategory(): LinkCategory {
-    if ((link.kind === 'link' && link.userInfo !== '') || hasMixedScripts(host)) {
+    if ((link.kind === 'link' && link.userInfo !== '') || hasLookalikeLetters(host)) {
       return 'disguised';
     }
     if (!owner) {

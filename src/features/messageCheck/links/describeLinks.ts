@@ -23,7 +23,8 @@ function describeLink(link: AssessedLink): LinkDestination {
     (category === 'userContent' && !host.isHostedSite) ||
     (category === 'redirect' && target === null);
   return {
-    site: host.site,
+    // A suffix that is itself a website, such as nhs.uk, leaves "www" as the owner's label.
+    site: host.site.replace(/^www\./, ''),
     category,
     brandName: brand?.name ?? null,
     redirectSite: target?.site ?? null,

@@ -16,8 +16,9 @@ export interface Address extends Span {
 // backslashes and links joined to the preceding word.
 const LABEL_CHARACTER = String.raw`[\w\-\u00c0-\u1fff]`;
 const PORT_AND_PATH = String.raw`(?::\d{1,5})?(?<path>[/\\?#][^\s<>"“”]*)?`;
+// The lookbehind leaves a link in a query parameter to the link that contains it.
 const SCHEME_LINK_PATTERN = new RegExp(
-  String.raw`https?:[/\\]{1,3}(?:(?<userInfo>[^\s/\\?#<>]*)@)?` +
+  String.raw`https?(?<![?&]\w{1,20}=https?):[/\\]{1,3}(?:(?<userInfo>[^\s/\\?#<>]*)@)?` +
     String.raw`(?<host>\[[0-9a-f:.]{2,45}\]|(?:${LABEL_CHARACTER}|[.%\u3040-\ud7ff])+)${PORT_AND_PATH}`,
   'gi',
 );
@@ -26,7 +27,7 @@ const BARE_ADDRESS_PATTERN = new RegExp(
     String.raw`(?<host>${LABEL_CHARACTER}+(?:\.${LABEL_CHARACTER}+)+)${PORT_AND_PATH}`,
   'g',
 );
-const DOMAIN_LIKE_USER_PATTERN = /^www\.|\.(?:com|uk|org|net)$/i;
+const DOMAIN_LIKE_USER_PATTERN = /^www\.|\.(?:com|(?:co|gov|org)\.uk)$/i;
 const LINK_INTRODUCTION_PATTERN = /(?:\b(?:visit|at|to|via|here|click|tap|open|see|on)|[:>]) $/i;
 const TRAILING_PUNCTUATION = `.,;:!?'*)]}`;
 
@@ -95,7 +96,7 @@ function readBareAddress(match: RegExpMatchArray, text: string): Address | null 
     return null;
   }
   if (userInfo !== '') {
-    const isLink = path !== '' || DOMAIN_LIKE_USER_PATTERN.test(userInfo);
+    const isLink = path.startsWith('/') || DOMAIN_LIKE_USER_PATTERN.test(userInfo);
     return { ...address, kind: isLink ? 'link' : 'email' };
   }
   return isProse(address, text) ? null : address;

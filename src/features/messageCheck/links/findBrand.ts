@@ -11,9 +11,14 @@ export interface DomainOwner {
   list: DomainList;
 }
 
+interface Keyword {
+  brand: Brand;
+  text: string;
+  skeleton: string;
+}
+
 /** A shorter keyword, such as "ups", occurs inside unrelated words. */
 const MIN_DISTINCTIVE_KEYWORD_LENGTH = 5;
-const MIN_EMBEDDED_KEYWORD_LENGTH = 7;
 const DOMAIN_LISTS: DomainList[] = ['domains', 'unconfirmedDomains', 'userContentDomains'];
 const BAIT_PATTERN = new RegExp(HOST_BAIT_WORDS.join('|'));
 
@@ -41,7 +46,7 @@ function toSkeleton(text: string): string {
     .replace(/[.\-_]/g, '');
 }
 
-const KEYWORDS = BRANDS.flatMap((brand) =>
+const KEYWORDS: Keyword[] = BRANDS.flatMap((brand) =>
   splitPhrases(brand.hostKeywords).map((text) => ({ brand, text, skeleton: toSkeleton(text) })),
 );
 
@@ -70,7 +75,20 @@ function isPlausibleBrandSite(host: Host, keyword: string): boolean {
 function isKeywordWithBait(word: string, keyword: string): boolean {
   const unprefixedWord = word.replace(/^(?:my|uk|online|secure)/, '');
   const rest = unprefixedWord.slice(keyword.length);
-  return unprefixedWord.startsWith(keyword) && (rest === '' || rest.search(BAIT_PATTERN) === 0);
+  return (
+    word === keyword ||
+    (unprefixedWord.startsWith(keyword) && (rest === '' || rest.search(BAIT_PATTERN) === 0))
+  );
+}
+
+/** Whether `words` spell a keyword with look-alike characters or separators: "paypa1", "gov-uk". */
+function isDisguisedKeyword(words: string[], { text, skeleton }: Keyword): boolean {
+  return words.some((word, index) => {
+    const isMisspelt = !word.includes(text) && toSkeleton(word).startsWith(skeleton);
+    return (
+      isMisspelt || (word !== text && toSkeleton(word + (words[index + 1] ?? '')) === skeleton)
+    );
+  });
 }
 
 /** Returns the brand whose name an unlisted `host` borrows. */
@@ -78,27 +96,26 @@ export function findImitatedBrand(host: Host): Brand | null {
   const name = foldText(host.unicodeName).replace(/^www\./, '');
   const ownName = name.slice(0, name.length - host.suffix.length);
   const skeleton = toSkeleton(ownName);
-  const isSuspicious =
-    BAIT_PATTERN.test(ownName) || HIGH_ABUSE_ENDINGS.has(host.suffix) || host.isHostedSite;
   const words = ownName.split(/[.\-_]/);
+  const isDisposable = HIGH_ABUSE_ENDINGS.has(host.suffix) || host.isHostedSite;
+  const isSuspicious =
+    isDisposable ||
+    host.name !== host.unicodeName ||
+    BAIT_PATTERN.test(ownName) ||
+    /\.(?:com|co\.uk)[.-]/.test(ownName);
 
-  const keyword = KEYWORDS.find(({ text, skeleton: keywordSkeleton }) => {
-    if (!skeleton.includes(keywordSkeleton) || isPlausibleBrandSite(host, text)) {
+  // A brand's name also occurs in unrelated names, such as "revolution" and "halifax-plumbing".
+  function isImitated(keyword: Keyword): boolean {
+    const { text } = keyword;
+    if (!skeleton.includes(keyword.skeleton) || isPlausibleBrandSite(host, text)) {
       return false;
     }
-    if (text.length < MIN_DISTINCTIVE_KEYWORD_LENGTH) {
-      return isSuspicious && words.some((word) => isKeywordWithBait(word, text));
-    }
-    // Across a word boundary, a short skeleton matches by chance: "schoolcloud" contains "lcloud".
-    if (!ownName.includes(text) && text.length < MIN_EMBEDDED_KEYWORD_LENGTH) {
-      const skeletons = words.map(toSkeleton);
-      return skeletons.some((_, index) =>
-        skeletons.slice(index).join('').startsWith(keywordSkeleton),
-      );
-    }
-    // A brand's name also occurs in unrelated names, such as "revolution" and "halifax-plumbing".
-    const isDisguised = !ownName.includes(text) || host.name !== host.unicodeName;
-    return isSuspicious || isDisguised || /\.(?:com|co\.uk)[.-]/.test(ownName);
-  });
-  return keyword?.brand ?? null;
+    const isDistinctive = text.length >= MIN_DISTINCTIVE_KEYWORD_LENGTH;
+    return (
+      (isSuspicious && words.some((word) => isKeywordWithBait(word, text))) ||
+      (isDistinctive && isDisposable && ownName.includes(text)) ||
+      (isDistinctive && isDisguisedKeyword(words, keyword))
+    );
+  }
+  return KEYWORDS.find(isImitated)?.brand ?? null;
 }

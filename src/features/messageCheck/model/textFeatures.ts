@@ -1,27 +1,47 @@
-import type { Message } from '../parseMessage';
+import { REASONS } from '../../../content/messageCheck/reasons';
+import type { AssessedLink } from '../links/assessLink';
+import type { Message, Term } from '../parseMessage';
 import type { Signal } from '../signals/findSignals';
 import { addFeatureGroup, type Features } from './linearModel';
 
+// The scale of each feature group decides how strongly regularization limits its weights.
 const WORD_NORM = 1;
 const BIGRAM_NORM = 0.7;
-const CONCEPT_VALUE = 0.2;
 const CONCEPT_PAIR_NORM = 0.6;
-const SIGNAL_VALUE = 0.3;
-const LINK_SCORE_FACTOR = 0.15;
+const CONCEPT_VALUE = 0.17;
+const CHANNEL_CONCEPT_VALUE = 0.13;
+const FLAG_VALUE = 0.3;
+const LINK_SCORE_FACTOR = 0.2;
+
 const MAX_LINK_SCORE = 5;
+const MAX_STRONG_SIGNAL_COUNT = 3;
 /** Concepts are paired when at most this many terms apart. */
 const CONCEPT_PAIR_RANGE = 10;
+/** With fewer pairs than this, the group's norm is reduced so that one pair cannot decide. */
+const FULL_PAIR_COUNT = 15;
+/** How many tokens after "never" or "beware" are safety advice, which quotes scam wording. */
+const ADVICE_RANGE = 14;
+const ADVICE_VALUE = '_advice';
+const ESTABLISHED_SUFFIXES = ['com', 'co.uk', 'org', 'org.uk', 'net', 'uk'];
+const SHORT_TEXT_TOKEN_COUNT = 60;
 
-/** Returns the token values with brand names masked, so that the model learns no brand. */
-function getMaskedValues({ tokens, brandMentions }: Message): string[] {
+/** Returns the token values without brand names, so that no brand is learned, or safety advice. */
+function getMaskedValues({ tokens, brandMentions, termsByConcept }: Message): string[] {
   const values = tokens.map((token) => token.value);
   for (const { firstTokenIndex, lastTokenIndex } of brandMentions) {
     values.fill('_brand', firstTokenIndex, lastTokenIndex + 1);
   }
+  for (const { lastTokenIndex, sentenceIndex } of termsByConcept.get('advice') ?? []) {
+    for (let index = lastTokenIndex + 1; index <= lastTokenIndex + ADVICE_RANGE; index++) {
+      if (tokens[index]?.sentenceIndex === sentenceIndex && values[index] !== '_link') {
+        values[index] = ADVICE_VALUE;
+      }
+    }
+  }
   return values;
 }
 
-function getConceptPairs({ terms }: Message): Set<string> {
+function getConceptPairs(terms: Term[]): Set<string> {
   const pairs = new Set<string>();
   terms.forEach(({ label, start }, index) => {
     for (const other of terms.slice(index + 1, index + 1 + CONCEPT_PAIR_RANGE)) {
@@ -33,28 +53,67 @@ function getConceptPairs({ terms }: Message): Set<string> {
   return pairs;
 }
 
-/** `linkScore` is the link model's highest score among the unofficial links, if there are any. */
+/** Whether `link` is exactly a name in `letters`, as kwik-fit.com is in a text from Kwik Fit. */
+function isNamedSite({ host, category }: AssessedLink, letters: string): boolean {
+  const name = host.site.slice(0, -host.suffix.length).replace(/[.-]/g, '');
+  return (
+    category === 'unknown' &&
+    ESTABLISHED_SUFFIXES.includes(host.suffix) &&
+    name.length >= 3 &&
+    letters.includes(name)
+  );
+}
+
+/** Names the way that `message` gives its reader to respond. The same words differ in risk by it. */
+function getChannel({ text, tokens, links, termsByConcept }: Message): string {
+  if (links.length > 0) {
+    const letters = tokens
+      .filter(({ value }) => !value.startsWith('_'))
+      .map(({ start, end }) => text.slice(start, end).toLowerCase().replace("'", ''))
+      .join('');
+    return links.every((link) => link.isBrandOwned || isNamedSite(link, letters)) ? 'own' : 'link';
+  }
+  if (termsByConcept.has('phoneNumber')) {
+    return 'phone';
+  }
+  return tokens.length > SHORT_TEXT_TOKEN_COUNT ? 'long' : 'none';
+}
+
+/** `linkScore` is the link model's highest score among the links that no known brand owns. */
 export function extractTextFeatures(
   message: Message,
   signals: Signal[],
   linkScore: number | null,
 ): Features {
-  const features: Features = new Map();
   const values = getMaskedValues(message);
   const bigrams = values.map((value, index) => `${values[index - 1] ?? '^'} ${value}`);
-  const concepts = new Set([...message.termsByConcept.keys()].map((concept) => `#${concept}`));
+  const terms = message.terms.filter((term) => values[term.firstTokenIndex] !== ADVICE_VALUE);
+  const pairs = getConceptPairs(terms);
+  const channel = getChannel(message);
+  const strongCount = signals.filter(({ id }) => REASONS[id].weight === 'strong').length;
   // A long text contains many concepts and signals by chance.
-  const lengthFactor = Math.min(1, Math.sqrt(40 / values.length));
+  const lengthFactor = Math.min(1, Math.sqrt(SHORT_TEXT_TOKEN_COUNT / values.length));
+  const pairFactor = Math.min(1, Math.sqrt(pairs.size / FULL_PAIR_COUNT));
 
+  const features: Features = new Map([[`@${channel}`, FLAG_VALUE]]);
   addFeatureGroup(features, new Set(values), WORD_NORM);
   addFeatureGroup(features, new Set(bigrams), BIGRAM_NORM);
-  const pairs = getConceptPairs(message);
-  addFeatureGroup(features, pairs, CONCEPT_PAIR_NORM * Math.min(1, Math.sqrt(pairs.size / 15)));
-  concepts.forEach((name) => features.set(name, CONCEPT_VALUE * lengthFactor));
-  signals.forEach(({ id }) => features.set(`!${id}`, SIGNAL_VALUE * lengthFactor));
+  addFeatureGroup(features, pairs, CONCEPT_PAIR_NORM * pairFactor);
+  for (const { label } of terms) {
+    features.set(`#${label}`, CONCEPT_VALUE * lengthFactor);
+    features.set(`${label}@${channel}`, CHANNEL_CONCEPT_VALUE * lengthFactor);
+  }
+  for (const { id } of signals) {
+    features.set(`!${id}`, FLAG_VALUE * lengthFactor);
+  }
+  if (strongCount > 0) {
+    const count = Math.min(strongCount, MAX_STRONG_SIGNAL_COUNT);
+    features.set('=strongCount', count * FLAG_VALUE * lengthFactor);
+  }
   if (linkScore !== null) {
     const clampedScore = Math.max(-MAX_LINK_SCORE, Math.min(linkScore, MAX_LINK_SCORE));
-    features.set('=linkScore', clampedScore * LINK_SCORE_FACTOR);
+    const lengthClass = values.length > SHORT_TEXT_TOKEN_COUNT ? 'long' : 'short';
+    features.set(`=linkScore.${lengthClass}`, clampedScore * LINK_SCORE_FACTOR);
   }
   return features;
 }
