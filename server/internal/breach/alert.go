@@ -99,7 +99,7 @@ func ListAlerts(db *gorm.DB, userID uuid.UUID) (AlertList, error) {
 		JOIN alerts ON alerts.email_id = emails.id
 		JOIN breaches ON breaches.name = alerts.breach_name
 		WHERE emails.user_id = ?
-		ORDER BY alerts.created_at DESC, breaches.added_date DESC, alerts.id`, userID).Scan(&rows).Error
+		ORDER BY alerts.created_at DESC, breaches.added_date DESC, alerts.id`, userID).Find(&rows).Error
 	if err != nil {
 		return AlertList{}, fmt.Errorf("list alerts of user %s: %w", userID, err)
 	}

@@ -44,7 +44,7 @@ func List(db *gorm.DB, userID uuid.UUID, now time.Time) ([]Details, error) {
 		LEFT JOIN free_checks ON free_checks.user_id = emails.user_id AND free_checks.address_hmac = emails.address_hmac
 		WHERE profiles.user_id = ?
 		ORDER BY profiles.managed, profiles.created_at, profiles.id, emails.created_at`,
-		subscription.SelectCoverage(now), userID).Scan(&rows).Error
+		subscription.SelectCoverage(now), userID).Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("list profiles of user %s: %w", userID, err)
 	}
