@@ -107,7 +107,7 @@ const FACTS = {
   },
   complaint: {
     title: 'If the bank says no, complain',
-    text: `A complaint is separate from your claim. The bank should answer one about a scam within ${formatRulePeriod('fraudComplaint')}, or ${formatRulePeriod('fraudComplaintExtended')} if it writes to explain a delay. No complaint should take more than ${formatRulePeriod('complaintBackstop')}.`,
+    text: `A complaint is separate from your claim. The bank should answer one about a scam within ${formatRulePeriod('fraudComplaint')}, or ${formatRulePeriod('fraudComplaintExtended')} if it writes to explain a delay. Other complaints, such as one about a purchase, can take up to ${formatRulePeriod('complaintBackstop')}.`,
     sourceIds: ['fraudComplaints', 'complaintLimits'],
   },
   ombudsman: {

@@ -1,6 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
+import { caseCollection } from '../../../src/features/scamHelp/collections';
+import { createBackupPhone, RECOVERY_KEY } from '../../fixtures/backupPhone';
+import { buildCase } from '../../fixtures/scamHelp';
 import { renderApp, type Phone } from '../../support/renderApp';
 import {
+  createDatedPhone,
   createPhoneWithCase,
   enterCase,
   listReminderDates,
@@ -27,6 +31,23 @@ test('asks for permission and schedules reminders when the first case is saved',
   await enterCase(app);
 
   await expectReminderDates(app.phone, CLAIM_REMINDER_DATES);
+});
+
+test('schedules the reminders of a restored case without a restart', async () => {
+  const oldPhone = await createBackupPhone();
+  await oldPhone.database.put(caseCollection, buildCase());
+  const phone = createDatedPhone();
+  phone.notifications.permission = 'granted';
+  phone.documents.pickedText = await oldPhone.backUp({ includesVault: false });
+  const app = await renderApp(phone, { showsWelcome: true });
+
+  await app.press(/Restore/);
+  await app.press('Choose backup file');
+  await app.fill('Recovery key', RECOVERY_KEY);
+  await app.press('Open backup');
+  await app.press('Restore');
+
+  await expectReminderDates(phone, CLAIM_REMINDER_DATES);
 });
 
 test('reveals nothing about the case on the lock screen', async () => {

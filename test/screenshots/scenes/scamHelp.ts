@@ -4,7 +4,9 @@ import {
   buildCalls,
   buildCase,
   buildReply,
+  buildStoredLetter,
   COMPLETE_DETAILS,
+  LETTER_CASES,
 } from '../../fixtures/scamHelp';
 import type { LaunchOptions, SceneContext, Scenes } from '../scene';
 
@@ -141,6 +143,45 @@ export const scenes: Scenes = {
     await app.press('Back');
     await app.press('Delete this case');
     await app.capture('case-delete');
+  },
+
+  async creditCard(context) {
+    const letter = buildStoredLetter('section75', {
+      editedBody: 'Dear Sir or Madam,\n\nPlease refund my sofa.',
+      firstExportedOn: '2027-01-08',
+    });
+    const app = await launchOnCase(
+      context,
+      { ...COMPLETE_DETAILS, ...LETTER_CASES.section75 },
+      { records: { scamLetters: [letter] } },
+    );
+    await app.press('£2,450.00');
+    await app.capture('case-letter-unsent');
+    await app.press('Section 75 claim');
+    await app.capture('letter-outdated');
+    await app.press('Back');
+    await app.press('Your refund rights');
+    await app.capture('case-rights');
+    await app.press('Back');
+    await app.press('Add a call');
+    await app.fill('Who did you speak to?', 'Priya');
+    await app.press('Back');
+    await app.press('Add a call');
+    await app.steer((standIns) => {
+      standIns.keyValueStore.isFull = true;
+    });
+    await app.press('Save call');
+    await app.capture('call-save-failed');
+  },
+
+  async closed(context) {
+    const app = await launchOnCase(context, { isClosedByUser: true });
+    await app.press('£2,450.00');
+    await app.capture('case-closed');
+    await app.steer((standIns) =>
+      standIns.notifications.emitTap({ kind: 'reminder', reminderId: '2027-01-11/deleted' }),
+    );
+    await app.capture('case-missing');
   },
 
   async refunded(context) {

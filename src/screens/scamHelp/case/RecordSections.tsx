@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { IconName } from '../../../components/Icon';
 import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
@@ -15,90 +17,95 @@ import { formatShortDate, formatTimestamp } from '../../../format/calendarDate';
 /** The rest of the calls are in the timeline's virtualised list. */
 const RECENT_CALL_COUNT = 3;
 
-export function CallsSection({ caseId }: { caseId: string }) {
-  const { t } = useTranslation('scamHelp', { keyPrefix: 'calls' });
-  const navigation = useNavigation();
-  const calls = useCalls(caseId);
+interface LogSectionProps {
+  log: 'calls' | 'replies';
+  emptyIcon: IconName;
+  isEmpty: boolean;
+  onAdd: () => void;
+  children: ReactNode;
+}
+
+function LogSection({ log, emptyIcon, isEmpty, onAdd, children }: LogSectionProps) {
+  const { t } = useTranslation('scamHelp');
   return (
     <Section
-      title={t('title')}
-      action={{
-        label: t('add'),
-        arrow: 'chevron',
-        onPress: () => navigation.navigate('ScamCall', { caseId }),
-      }}
+      title={t(`${log}.title`)}
+      action={{ label: t(`${log}.add`), arrow: 'chevron', onPress: onAdd }}
     >
       <RowGroup>
-        {calls.length === 0 && (
+        {isEmpty ? (
           <Row
-            icon="call-outline"
+            icon={emptyIcon}
             tone="neutral"
-            title={t('emptyTitle')}
-            subtitle={t('emptyMessage')}
+            title={t(`${log}.emptyTitle`)}
+            subtitle={t(`${log}.emptyMessage`)}
           />
-        )}
-        {calls.slice(0, RECENT_CALL_COUNT).map(({ id, contactName, calledAt, reference }) => (
-          <Row
-            key={id}
-            icon="call-outline"
-            title={contactName}
-            subtitle={
-              formatTimestamp(calledAt) + (reference && ` · ${t('reference', { reference })}`)
-            }
-            arrow="chevron"
-            onPress={() => navigation.navigate('ScamCall', { caseId, callId: id })}
-          />
-        ))}
-        {calls.length > RECENT_CALL_COUNT && (
-          <Row
-            title={t('seeAll', { count: calls.length })}
-            titleColor="primary"
-            arrow="chevron"
-            onPress={() => navigation.navigate('ScamTimeline', { caseId, filter: 'calls' })}
-          />
+        ) : (
+          children
         )}
       </RowGroup>
     </Section>
   );
 }
 
+export function CallsSection({ caseId }: { caseId: string }) {
+  const { t } = useTranslation('scamHelp', { keyPrefix: 'calls' });
+  const navigation = useNavigation();
+  const calls = useCalls(caseId);
+  return (
+    <LogSection
+      log="calls"
+      emptyIcon="call-outline"
+      isEmpty={calls.length === 0}
+      onAdd={() => navigation.navigate('ScamCall', { caseId })}
+    >
+      {calls.slice(0, RECENT_CALL_COUNT).map(({ id, contactName, calledAt, reference }) => (
+        <Row
+          key={id}
+          icon="call-outline"
+          title={contactName}
+          subtitle={
+            formatTimestamp(calledAt) + (reference && ` · ${t('reference', { reference })}`)
+          }
+          arrow="chevron"
+          onPress={() => navigation.navigate('ScamCall', { caseId, callId: id })}
+        />
+      ))}
+      {calls.length > RECENT_CALL_COUNT && (
+        <Row
+          title={t('seeAll', { count: calls.length })}
+          titleColor="primary"
+          arrow="chevron"
+          onPress={() => navigation.navigate('ScamTimeline', { caseId, filter: 'calls' })}
+        />
+      )}
+    </LogSection>
+  );
+}
+
 export function RepliesSection({ file }: { file: CaseFile }) {
-  const { t } = useTranslation('scamHelp', { keyPrefix: 'replies' });
   const navigation = useNavigation();
   const { id: caseId, replies } = file.scamCase;
   return (
-    <Section
-      title={t('title')}
-      action={{
-        label: t('add'),
-        arrow: 'chevron',
-        onPress: () => navigation.navigate('ScamReply', { caseId }),
-      }}
+    <LogSection
+      log="replies"
+      emptyIcon="mail-outline"
+      isEmpty={replies.length === 0}
+      onAdd={() => navigation.navigate('ScamReply', { caseId })}
     >
-      <RowGroup>
-        {replies.length === 0 && (
-          <Row
-            icon="mail-outline"
-            tone="neutral"
-            title={t('emptyTitle')}
-            subtitle={t('emptyMessage')}
-          />
-        )}
-        {[...replies].reverse().map(({ id, kind, repliedOn, refundedPence }) => (
-          <Row
-            key={id}
-            icon="mail-open-outline"
-            title={REPLY_LABELS[kind]}
-            subtitle={
-              formatShortDate(repliedOn) +
-              (refundedPence ? ` · ${formatAmount(refundedPence)}` : '')
-            }
-            arrow="chevron"
-            onPress={() => navigation.navigate('ScamReply', { caseId, replyId: id })}
-          />
-        ))}
-      </RowGroup>
-    </Section>
+      {[...replies].reverse().map(({ id, kind, repliedOn, refundedPence }) => (
+        <Row
+          key={id}
+          icon="mail-open-outline"
+          title={REPLY_LABELS[kind]}
+          subtitle={
+            formatShortDate(repliedOn) + (refundedPence ? ` · ${formatAmount(refundedPence)}` : '')
+          }
+          arrow="chevron"
+          onPress={() => navigation.navigate('ScamReply', { caseId, replyId: id })}
+        />
+      ))}
+    </LogSection>
   );
 }
 

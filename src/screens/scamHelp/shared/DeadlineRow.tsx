@@ -50,14 +50,17 @@ function DateTile({ deadline }: { deadline: Deadline }) {
   const tone = getTone(countDaysLeft(deadline, today));
   const { tint } = getToneColors(useTheme(), tone);
   const date = toLocalDate(deadline.dueOn);
+  const captionPatterns = isSameYear(date, toLocalDate(today)) ? ['MMM'] : ['MMM', 'yyyy'];
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor: tint }]}>
       <Text variant="rowTitle" color={tone} maxFontSizeMultiplier={1.3}>
         {format(date, 'd')}
       </Text>
-      <Text variant="caption" color={tone} align="center" maxFontSizeMultiplier={1.3}>
-        {format(date, isSameYear(date, toLocalDate(today)) ? 'MMM' : 'MMM\nyyyy')}
-      </Text>
+      {captionPatterns.map((pattern) => (
+        <Text key={pattern} variant="caption" color={tone} maxFontSizeMultiplier={1.3}>
+          {format(date, pattern)}
+        </Text>
+      ))}
     </View>
   );
 }
