@@ -1,3 +1,4 @@
+import { useHouseholdSync, useInviteLinks } from '../features/household/useHouseholdLifecycle';
 import { useIncomingMessages } from '../features/messageCheck/useIncomingMessages';
 import { useAppOpen } from '../features/overview/useAppOpen';
 import { useUnfinishedPurchases } from '../features/plan/useUnfinishedPurchases';
@@ -11,5 +12,7 @@ export function Lifecycle() {
   useIncomingMessages();
   useUnfinishedPurchases();
   useDeadlineReminders();
+  useHouseholdSync();
+  useInviteLinks();
   return null;
 }

@@ -1,6 +1,5 @@
 import { breachesCollections } from '../features/breaches/collections';
 import { checkupCollections } from '../features/checkup/collections';
-import { householdCollections } from '../features/household/collections';
 import { messageCheckCollections } from '../features/messageCheck/collections';
 import { profilesCollections } from '../features/profiles/collections';
 import { scamHelpCollections } from '../features/scamHelp/collections';
@@ -24,5 +23,4 @@ export const collections: Collection[] = [
   ...scamHelpCollections,
   ...checkupCollections,
   ...toolsCollections,
-  ...householdCollections,
 ];

@@ -1,4 +1,6 @@
 export type HouseholdRoutes = {
   Household: undefined;
+  HouseholdMember: { profileId: string };
+  HouseholdInvite: { inviteId: string };
   JoinHousehold: { code: string } | undefined;
 };

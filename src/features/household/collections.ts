@@ -1,3 +1,0 @@
-import type { Collection } from '../../storage/collection';
-
-export const householdCollections: Collection[] = [];

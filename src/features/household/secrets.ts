@@ -1,0 +1,45 @@
+import * as z from 'zod/mini';
+import { parseJson } from '../../crypto/parseJson';
+import { encodeKey, generateKey } from '../../crypto/secretbox';
+import type { SecureStore } from '../../platform/secureStore';
+import { memberKeyringSchema, type MemberKeyring } from './keyExchange';
+
+/** A keyring is saved before the server accepts it, so a refused join must not displace the last. */
+const MAX_MEMBER_KEYRINGS = 8;
+
+const secretsSchema = z.object({
+  version: z.literal(1),
+  organiserSeed: z.optional(z.string()),
+  memberKeyrings: z.array(memberKeyringSchema),
+});
+
+export type HouseholdSecrets = z.infer<typeof secretsSchema>;
+
+export function serializeSecrets(secrets: HouseholdSecrets): string {
+  return JSON.stringify(z.encode(secretsSchema, secrets));
+}
+
+/** Rejects if the keychain entry exists but cannot be read, so that nothing replaces it. */
+export async function readSecrets(secureStore: SecureStore): Promise<HouseholdSecrets> {
+  const text = await secureStore.getItem('householdKeys');
+  const secrets =
+    text === null ? { version: 1 as const, memberKeyrings: [] } : parseJson(text, secretsSchema);
+  if (secrets === null) {
+    throw new Error('householdKeys in the secure store does not match its schema');
+  }
+  return secrets;
+}
+
+/** Returns this phone's organiser seed, after creating it if there is none. */
+export async function ensureOrganiserSeed(secureStore: SecureStore): Promise<string> {
+  const secrets = await readSecrets(secureStore);
+  const organiserSeed = secrets.organiserSeed ?? encodeKey(generateKey());
+  await secureStore.setItem('householdKeys', serializeSecrets({ ...secrets, organiserSeed }));
+  return organiserSeed;
+}
+
+export async function addMemberKeyring(secureStore: SecureStore, keyring: MemberKeyring) {
+  const secrets = await readSecrets(secureStore);
+  const memberKeyrings = [keyring, ...secrets.memberKeyrings].slice(0, MAX_MEMBER_KEYRINGS);
+  await secureStore.setItem('householdKeys', serializeSecrets({ ...secrets, memberKeyrings }));
+}
