@@ -1,6 +1,7 @@
 import { Dimensions } from 'react-native';
 import { expoClipboard } from '../src/platform/expo/system';
 import type { Services } from '../src/platform/services';
+import { withSampleKeys } from './sampleLogin';
 import { BrowserDocuments } from './standIns/browserDocuments';
 import { createStandInServices, type StandInServices } from './standIns/createStandInServices';
 import { StandInKeyValueStore, StandInSecureStore, type StringMap } from './standIns/storage';
@@ -50,5 +51,10 @@ export function createBrowserServices(apiPort: string): Services {
   // A person is using the preview, so files, links and the clipboard go through the browser.
   const openTab = async (url: string) => void window.open(url, '_blank', 'noopener');
   Object.assign(standIns.links, { openWebPage: openTab, openUrl: openTab });
-  return { ...standIns, clipboard: expoClipboard, documents: new BrowserDocuments() };
+  return {
+    ...standIns,
+    clipboard: expoClipboard,
+    documents: new BrowserDocuments(),
+    secureStore: withSampleKeys(standIns),
+  };
 }

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { createExpoServices } from '../src/platform/expo/createExpoServices';
 import type { Services } from '../src/platform/services';
+import { withSampleKeys } from './sampleLogin';
 import { createStandInBilling } from './standIns/billing';
 
 /** The phone's real services, except for those that Expo Go lacks. */
@@ -16,6 +17,7 @@ export function createPhoneServices(apiPort: string): Services {
       ...services.notifications,
       getPushToken: async () => ({ platform: services.device.os, value: 'expo-go' }),
     },
+    secureStore: withSampleKeys(services),
     sharedText: { take: () => null },
   };
 }

@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 import concurrently from 'concurrently';
+import { announceSampleHousehold } from './sampleHousehold';
 
 const SERVER_BINARY = path.resolve('server/bin/dev');
 const apiPort = process.env.API_PORT ?? '8080';
@@ -24,6 +25,10 @@ const serverFlags = [
   `-console-address=127.0.0.1:${consolePort}`,
   ...process.argv.slice(2),
 ];
+
+announceSampleHousehold(`http://127.0.0.1:${apiPort}`, `http://127.0.0.1:${consolePort}`).catch(
+  (error) => console.error('The sample household was not created:', error),
+);
 
 concurrently(
   [

@@ -401,7 +401,7 @@ paths:
       description: >-
         Verifies a new or restored purchase with its store, binds it to this account and seats the user as
         organiser; idempotent. Codes: `purchaseInvalid`, `purchasePending`, `purchaseInactive`,
-        `purchaseOwnedByAnotherAccount`, `alreadyOnPlan`, `providerUnavailable`.
+        `purchaseOwnedByAnotherAccount`, `providerUnavailable`.
       requestBody:
         required: true
         content:

@@ -17,6 +17,8 @@ export function useNotificationPermission() {
 
   async function requestPermission(): Promise<NotificationPermission> {
     const result = await notifications.requestPermission();
+    // A read that began before the user answered would overwrite the answer.
+    await queryClient.cancelQueries({ queryKey: QUERY_KEY });
     queryClient.setQueryData(QUERY_KEY, result);
     return result;
   }

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { after, before, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DevConsole } from '../support/DevConsole';
+import { DevConsole } from '../../dev/DevConsole';
 import { launchBrowser } from './launchBrowser';
 import { createPageDriver } from './pageDriver';
 

@@ -7,13 +7,18 @@ import { PHONE_VIEWPORT, saveVariants } from './variants';
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
-/** Inter, where installed, is close to the phones' system fonts. */
-const PAGE_STYLE = `
-  :is([dir], span):not([style*="ionicons"]):not([style*="mono"]):not([class*="r-fontFamily"]), input, textarea {
-    font-family: Inter, system-ui, sans-serif;
-  }
-  [data-testid="dev-label"] { display: none }
-`;
+/** Replaces the first browser font in react-native-web's stack with Inter, which is like the phones'. */
+const FONT_FACES = Object.entries({
+  400: 'Regular',
+  500: 'Medium',
+  600: 'SemiBold',
+  700: 'Bold',
+  800: 'ExtraBold',
+}).map(
+  ([weight, style]) =>
+    `@font-face { font-family: "Segoe UI"; font-weight: ${weight}; src: local("Inter-${style}") }`,
+);
+const PAGE_STYLE = `${FONT_FACES.join('\n')} [data-testid="dev-label"] { display: none }`;
 
 interface SceneEnvironment {
   browser: Browser;

@@ -35,7 +35,7 @@ async function saveFullHeight(page: Page, viewport: typeof PHONE_VIEWPORT, path:
 /** Browsers have no system text size, so this enlarges text as a phone would. Titles grow less. */
 function addLargeTextStyle(page: Page) {
   return page.evaluateHandle((fontScale) => {
-    const rules = [...document.querySelectorAll('[dir], [dir] span, input, textarea')].map(
+    const rules = Array.from(document.querySelectorAll('[dir], [dir] span, input, textarea')).map(
       (element, index) => {
         const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
         if (fontFamily.includes('ionicons') || element.closest('[role=tablist]')) {

@@ -1,10 +1,8 @@
-import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
+import { execFileSync, spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { createApiClient, type ApiClient } from '../../src/api/client';
-import type { Schemas } from '../../src/api/types';
-import { DevConsole } from './DevConsole';
+import { DevConsole, type DevAccount } from '../../dev/DevConsole';
 
 const SERVER_BINARY = path.resolve('server/bin/dev');
 const SERVER_FLAGS = [
@@ -13,23 +11,22 @@ const SERVER_FLAGS = [
   '-temporary-database',
 ];
 
-export type TestAccount = Schemas['SignIn'] & {
-  /** A client that sends this account's token. */
-  api: ApiClient;
-};
+export type TestAccount = DevAccount;
 
 export function buildServer(): void {
   execFileSync('go', ['-C', 'server', 'build', '-o', SERVER_BINARY, './dev'], { stdio: 'inherit' });
 }
 
 /** Resolves to the URLs in the dev server's `ready` line. Rejects if its output ends first. */
-function waitUntilReady(child: ChildProcess): Promise<{ apiUrl: string; consoleUrl: string }> {
+function waitUntilReady(
+  child: ChildProcessWithoutNullStreams,
+): Promise<{ apiUrl: string; consoleUrl: string }> {
   let output = '';
   child.stderr.on('data', (chunk) => (output += chunk));
   return new Promise((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
       const [, apiUrl, consoleUrl] = /^ready api=(\S+) console=(\S+)/.exec(line) ?? [];
-      if (apiUrl) {
+      if (apiUrl && consoleUrl) {
         resolve({ apiUrl, consoleUrl });
       }
     });
@@ -40,7 +37,7 @@ function waitUntilReady(child: ChildProcess): Promise<{ apiUrl: string; consoleU
 /** A dev server process with a database of its own, which is dropped when it stops. */
 export class TestServer {
   private constructor(
-    private readonly child: ChildProcess,
+    private readonly child: ChildProcessWithoutNullStreams,
     readonly apiUrl: string,
     readonly console: DevConsole,
   ) {}
@@ -57,15 +54,7 @@ export class TestServer {
   }
 
   /** Creates a session for `email`, and its account if it has none. */
-  async signIn(email: string): Promise<TestAccount> {
-    const signIn: Schemas['SignIn'] = await this.console.post('/sessions', { email });
-    return { ...signIn, api: this.createClient(signIn.token) };
-  }
-
-  private createClient(token: string): ApiClient {
-    return createApiClient(
-      { apiUrl: this.apiUrl, fetch: (request, options) => fetch(request, options) },
-      { getToken: () => token, onTokenRefused: () => undefined },
-    );
+  signIn(email: string): Promise<TestAccount> {
+    return this.console.signIn(this.apiUrl, email);
   }
 }

@@ -18,7 +18,7 @@ type Service struct {
 }
 
 // New returns the service.
-func New(core *core.Core, auth *auth.Service, _ ...any) *Service {
+func New(core *core.Core, auth *auth.Service) *Service {
 	return &Service{core: core, auth: auth}
 }
 

@@ -2,7 +2,7 @@ package household
 
 import (
 	"context"
-	"errors"
+	"encoding/json"
 	"fmt"
 	"net/http"
 
@@ -68,22 +68,20 @@ func startKeyVersion(tx *gorm.DB, key model.HouseholdKey) error {
 	return closeInvites(tx.Where("subscription_id = ?", key.SubscriptionID), api.InviteStateRevoked).Error
 }
 
+const storeEnvelopesStatement = `
+UPDATE member_devices SET key_envelope = decode(envelope.ciphertext, 'base64')
+FROM json_to_recordset(?) AS envelope("profileId" uuid, ciphertext text)
+JOIN profiles ON profiles.id = envelope."profileId" AND NOT profiles.managed
+JOIN memberships ON memberships.user_id = profiles.user_id AND memberships.role = 'member'
+WHERE memberships.subscription_id = ? AND member_devices.membership_id = memberships.id`
+
 // storeEnvelopes skips the envelope of anyone who has left since the organiser read the household.
 func storeEnvelopes(tx *gorm.DB, subscriptionID uuid.UUID, envelopes []api.KeyEnvelope) error {
-	for _, envelope := range envelopes {
-		seat, err := findMemberSeat(tx, subscriptionID, envelope.ProfileID)
-		if errors.Is(err, gorm.ErrRecordNotFound) {
-			continue
-		}
-		if err != nil {
-			return err
-		}
-		err = tx.Model(&model.MemberDevice{}).Where("membership_id = ?", seat.ID).Update("key_envelope", envelope.Ciphertext).Error
-		if err != nil {
-			return err
-		}
+	encoded, err := json.Marshal(envelopes)
+	if err != nil {
+		return err
 	}
-	return nil
+	return tx.Exec(storeEnvelopesStatement, string(encoded), subscriptionID).Error
 }
 
 // findKey returns version 0 if the organiser has not created a key.

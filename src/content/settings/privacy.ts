@@ -110,8 +110,8 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
         operationIds: ['checkFirm'],
       },
       {
-        data: 'A website’s name, such as example.com',
-        when: 'When you choose to check it, or it’s in a firm’s contact details. We never visit the site.',
+        data: 'A website’s address',
+        when: 'When you enter one, or a firm’s email address, to check it. From a message, only the site’s name is sent. We pass on the name or page to look it up, and never visit the site.',
         recipients: [HEARTHWATCH, 'Financial Conduct Authority', 'Its domain registry'],
         operationIds: ['checkDomain', 'checkFirm'],
       },

@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { BulletList } from '../../components/StepList';
 import { Text } from '../../components/Text';
-import { joinFormSchema } from '../../features/household/forms';
+import { joinFormSchema, type JoinFormValues } from '../../features/household/forms';
 import { useJoinHousehold } from '../../features/household/mutations';
 import type { OpenedInvite } from '../../features/household/requests';
 import { OWN_PROFILE_ID } from '../../features/profiles/localProfile';
@@ -23,7 +23,7 @@ export function JoinDetailsStep({ invite, onJoined }: { invite: OpenedInvite; on
   const joining = useJoinHousehold(invite);
   const { organiserName: name, isReconnect } = invite.preview;
   const knownAgeGroup = profile?.isAdult ? 'adult' : 'child';
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm<JoinFormValues>({
     defaultValues: {
       displayName: profile?.displayName ?? '',
       ageGroup: isReconnect ? knownAgeGroup : undefined,
