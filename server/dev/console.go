@@ -64,7 +64,7 @@ func newConsole(ctx context.Context, app *server.Server, fakes *fixture.Fakes) (
 	c.engine.GET("/metrics", gin.WrapH(app.Metrics.Handler()))
 
 	c.setUpBreaches()
-	if err := errors.Join(c.setUpSubscriptions(ctx), c.setUpFirms(ctx), c.setUpHousehold(ctx)); err != nil {
+	if err := errors.Join(c.setUpSubscriptions(ctx), c.setUpFirms(ctx)); err != nil {
 		return nil, fmt.Errorf("set up sample data: %w", err)
 	}
 	c.addServerControls()

@@ -1,7 +1,0 @@
-package main
-
-import "context"
-
-func (c *console) setUpHousehold(context.Context) error {
-	return nil
-}
