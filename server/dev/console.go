@@ -3,6 +3,7 @@ package main
 import (
 	"context"
 	_ "embed"
+	"encoding/json"
 	"errors"
 	"fmt"
 	"html/template"
@@ -11,6 +12,7 @@ import (
 	"slices"
 
 	"github.com/gin-gonic/gin"
+	"gorm.io/gorm/clause"
 
 	"hearthwatch/server/internal/server"
 	"hearthwatch/server/test/fixture"
@@ -61,6 +63,7 @@ func newConsole(ctx context.Context, app *server.Server, fakes *fixture.Fakes) (
 	})
 	c.engine.GET("/mail", func(request *gin.Context) { request.JSON(http.StatusOK, fakes.Mailbox.GetMessages()) })
 	c.engine.GET("/pushes", func(request *gin.Context) { request.JSON(http.StatusOK, fakes.Pushes.GetPushes()) })
+	c.engine.GET("/rows", c.listRows)
 	c.engine.GET("/metrics", gin.WrapH(app.Metrics.Handler()))
 
 	c.setUpBreaches()
@@ -93,6 +96,23 @@ func (c *console) addControl(added control) {
 			request.JSON(http.StatusOK, response)
 		}
 	})
+}
+
+// listRows responds with every row of every table, by table name. A bytea column is in hexadecimal.
+func (c *console) listRows(request *gin.Context) {
+	db := c.app.DB.WithContext(request.Request.Context())
+	tables, err := db.Migrator().GetTables()
+	rowsByTable := map[string]json.RawMessage{}
+	for _, table := range tables {
+		var rows string
+		err = errors.Join(err, db.Raw("SELECT coalesce(json_agg(stored), '[]') FROM ? stored", clause.Table{Name: table}).Scan(&rows).Error)
+		rowsByTable[table] = json.RawMessage(rows)
+	}
+	if err != nil {
+		request.JSON(http.StatusInternalServerError, gin.H{"error": err.Error()})
+		return
+	}
+	request.JSON(http.StatusOK, rowsByTable)
 }
 
 func readInput(request *gin.Context, fields []field) (input, error) {

@@ -36,9 +36,9 @@ func (s *Service) GetOverview(ctx context.Context, _ api.GetOverviewRequestObjec
 	return api.GetOverview200JSONResponse(overview), nil
 }
 
-// Read returns user's overview in at most four queries, however much they have.
+// Read returns user's overview in three queries, however much they have.
 func Read(db *gorm.DB, user model.User, now time.Time) (api.Overview, error) {
-	plan, err := subscription.GetSummary(db, user.ID, now)
+	plan, householdKey, err := subscription.GetSummaryAndKey(db, user.ID, now)
 	if err != nil {
 		return api.Overview{}, err
 	}
@@ -48,11 +48,6 @@ func Read(db *gorm.DB, user model.User, now time.Time) (api.Overview, error) {
 	}
 	// Alerts are read after emails, so a check that commits in between never looks like "nothing found".
 	alerts, err := breach.ListAlerts(db, user.ID)
-	if err != nil {
-		return api.Overview{}, err
-	}
-
-	householdKey, err := readHouseholdKey(db, plan)
 	if err != nil {
 		return api.Overview{}, err
 	}
@@ -72,19 +67,6 @@ func Read(db *gorm.DB, user model.User, now time.Time) (api.Overview, error) {
 		overview.Profiles[index] = toAPIProfile(details, watch.GetProfileStatus(user, details, now), alerts)
 	}
 	return overview, nil
-}
-
-// readHouseholdKey returns nil without a plan, or until its organiser has created a key.
-func readHouseholdKey(db *gorm.DB, plan *api.Subscription) (*api.HouseholdKeyStatus, error) {
-	if plan == nil {
-		return nil, nil
-	}
-	var keys []api.HouseholdKeyStatus
-	err := db.Raw("SELECT key_version, is_rotation_due FROM household_keys WHERE subscription_id = ?", plan.ID).Find(&keys).Error
-	if err != nil || len(keys) == 0 {
-		return nil, err
-	}
-	return &keys[0], nil
 }
 
 func toAPIProfile(details profile.Details, status api.WatchStatus, alerts breach.AlertList) api.Profile {

@@ -43,8 +43,8 @@ func newLookupLimiter(sourceRequestsPerMinute int) *rate.Limiter {
 	return rate.NewLimiter(rate.Limit(lookupsPerSecond), int(math.Ceil(lookupsPerSecond/10)))
 }
 
-// runDailyJob looks up every watched address. Replicas that start it together share the work,
-// because an address is due only until one of them has looked it up.
+// runDailyJob looks up every watched address. Every replica starts it, but the time is read
+// before the lock is taken, so those that had to wait find nothing due.
 func (s *Service) runDailyJob(ctx context.Context) error {
 	return s.runSweep(ctx, s.core.Clock.Now())
 }
