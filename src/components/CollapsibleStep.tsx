@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Collapsible from 'react-native-collapsible';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -29,6 +29,8 @@ export function CollapsibleStep({
   ...content
 }: CollapsibleStepProps) {
   const isMotionReduced = useReducedMotion();
+  // Collapsible measures its content only when `collapsed` changes, so it must mount collapsed.
+  const isCollapsed = useDeferredValue(!isExpanded, true);
   return (
     <View>
       <View style={tickRowStyles.row}>
@@ -42,7 +44,7 @@ export function CollapsibleStep({
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="textSecondary" />
         </Touchable>
       </View>
-      <Collapsible collapsed={!isExpanded} duration={isMotionReduced ? 0 : ANIMATION_DURATION_MS}>
+      <Collapsible collapsed={isCollapsed} duration={isMotionReduced ? 0 : ANIMATION_DURATION_MS}>
         <Stack aria-hidden={!isExpanded} style={[styles.body, tick && styles.bodyAfterTick]}>
           {children}
         </Stack>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../theme/tokens';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { TextLink, type TextLinkProps } from './TextLink';
@@ -14,9 +15,10 @@ interface SectionProps {
 }
 
 export function Section({ title, action, detail, children }: SectionProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.section}>
-      <View style={styles.heading}>
+      <View style={[styles.heading, isLargeText && styles.largeHeading]}>
         <Text role="heading" variant="section" style={styles.title}>
           {title}
         </Text>
@@ -44,5 +46,6 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: spacing.md,
   },
+  largeHeading: { paddingVertical: spacing.sm },
   title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -9,11 +9,12 @@ import { useServices } from '../../platform/ServicesContext';
 import { useNotificationPermission } from '../../platform/useNotificationPermission';
 import { useDatabase, useRecord } from '../../storage/hooks';
 import { useShowError } from '../shared/errorViews';
+import { useWatchSummary } from './WatchStatusRow';
 
 /** Tells the user that Watch has stopped, has resumed, or cannot notify them. */
 export function WatchNotices() {
   const overview = useOverview().data;
-  const isActive = overview?.watch.state === 'active';
+  const isActive = useWatchSummary()?.state === 'active';
   return (
     <>
       {overview?.watchLoss && <LossNotice loss={overview.watchLoss} profiles={overview.profiles} />}

@@ -36,6 +36,15 @@ describe('the inbox', () => {
     expect(app.getByText(/^2[67] Jun 2024$/)).toBeOnTheScreen();
   });
 
+  test('explains a breach that no single website suffered', async () => {
+    const account = await createCheckedAccount(getServer(), 'varied-origin@example.com');
+    const app = await openInbox(account);
+
+    await app.press('Stealer Logs');
+
+    expect(await app.findByText('Taken from an infected device')).toBeOnTheScreen();
+  });
+
   test('an opened alert is no longer new', async () => {
     const account = await createCheckedAccount(getServer(), 'seen@example.com');
     const app = await openInbox(account);
