@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme/ThemeProvider';
 import { solidColors } from '../theme/themes';
 import { radius, sizes } from '../theme/tokens';
 import { Text } from './Text';
@@ -10,12 +11,22 @@ function getAvatarColor(name: string): string | undefined {
 
 /** The initial of `name` on a colour that `name` determines. */
 export function Avatar({ name, size = sizes.iconTile }: { name: string; size?: number }) {
+  // On a gradient, the ring keeps a blue avatar distinct from its background.
+  const { avatarRing } = useTheme().colors;
   const [initial = '?'] = name.trim();
   const fontSize = size * 0.42;
   return (
     <View
       aria-hidden
-      style={[styles.avatar, { width: size, height: size, backgroundColor: getAvatarColor(name) }]}
+      style={[
+        styles.avatar,
+        {
+          width: size,
+          height: size,
+          backgroundColor: getAvatarColor(name),
+          borderColor: avatarRing,
+        },
+      ]}
     >
       <Text
         variant="title"
@@ -29,5 +40,10 @@ export function Avatar({ name, size = sizes.iconTile }: { name: string; size?: n
 }
 
 const styles = StyleSheet.create({
-  avatar: { borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+  avatar: {
+    borderWidth: 2,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

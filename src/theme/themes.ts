@@ -26,6 +26,7 @@ const lightColors = {
   accent: '#FFC44D',
   meter: '#07519C',
   meterTrack: '#E1E9F3',
+  avatarRing: 'transparent',
   scrim: 'rgba(2, 16, 32, 0.55)',
 };
 
@@ -53,6 +54,7 @@ const darkColors: Colors = {
   accent: '#FFC44D',
   meter: '#7DB8F7',
   meterTrack: '#263852',
+  avatarRing: 'transparent',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 
@@ -104,6 +106,7 @@ function createGradientTheme(onPrimary: string): Theme {
       onPrimary,
       primaryTint: translucentWhite,
       neutralTint: translucentWhite,
+      avatarRing: '#FFFFFF',
       meter: darkColors.accent,
       meterTrack: 'rgba(255, 255, 255, 0.2)',
     },
