@@ -27,7 +27,7 @@ interface SceneEnvironment {
   outputDirectory: string;
 }
 
-function buildLocalStorage({ account, records, showsWelcome }: LaunchOptions) {
+function buildLocalStorage({ account, records, secureEntries, showsWelcome }: LaunchOptions) {
   const preferences = { id: 'preferences', region: null, appearance: 'system' };
   const allRecords = {
     preferences: [{ ...preferences, hasPassedWelcome: !showsWelcome }],
@@ -42,7 +42,11 @@ function buildLocalStorage({ account, records, showsWelcome }: LaunchOptions) {
       value: JSON.stringify({ version: 1, updatedAt: new Date().toISOString(), record }),
     })),
   );
-  return account ? [...items, { name: 'secure:sessionToken', value: account.token }] : items;
+  const secureItems = Object.entries({
+    ...secureEntries,
+    ...(account && { sessionToken: account.token }),
+  }).map(([key, value]) => ({ name: `secure:${key}`, value }));
+  return [...items, ...secureItems];
 }
 
 export async function launchSceneApp(

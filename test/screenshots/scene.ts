@@ -1,4 +1,5 @@
 import type { StandInServices } from '../../dev/standIns/createStandInServices';
+import type { SecureKey } from '../../src/platform/secureStore';
 import type { PageDriver } from '../browser/pageDriver';
 import type { TestAccount, TestServer } from '../support/TestServer';
 
@@ -7,6 +8,7 @@ export interface LaunchOptions {
   account?: TestAccount;
   /** Records that the phone already stores, by collection name, at schema version 1. */
   records?: Record<string, { id: string }[]>;
+  secureEntries?: Partial<Record<SecureKey, string>>;
   /** The phone's time at launch, as an ISO 8601 string. */
   now?: string;
   showsWelcome?: boolean;
