@@ -30,7 +30,7 @@ test('prints the rate of each verdict by group', () => {
     group: 'delivery',
   }));
 
-  expect(evaluateRows(rows).stdout).toMatch(/scam sms delivery +2 +50\.0% +50\.0% +0\.0%/);
+  expect(evaluateRows(rows).stdout).toMatch(/scam sms delivery +2 +50\.00% +50\.00% +0\.00%/);
 });
 
 test('fails with the line number of an invalid row', () => {

@@ -27,7 +27,7 @@ function countVerdicts(outcomes: Outcome[], verdict: Verdict): number {
 
 function formatRate(outcomes: Outcome[], verdict: Verdict): string {
   const rate = countVerdicts(outcomes, verdict) / outcomes.length;
-  return outcomes.length === 0 ? '-' : `${(rate * 100).toFixed(1)}%`;
+  return outcomes.length === 0 ? '-' : `${(rate * 100).toFixed(2)}%`;
 }
 
 function formatLine(name: string, cells: (string | number)[]): string {

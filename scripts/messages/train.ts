@@ -46,10 +46,12 @@ function crossValidate(rows: ParsedRow[]): Outcome[] {
 }
 
 runCommand('cross-validate', (filePath, isCrossValidation) => {
-  const rows = [
-    ...readRows(filePath, labelledRowSchema),
-    ...readExamples('scams'),
-    ...readExamples('genuine'),
-  ].map(parseRow);
-  return isCrossValidation ? formatReport(crossValidate(rows)) : writeModels(trainModels(rows));
+  const fileRows = readRows(filePath, labelledRowSchema);
+  const rows = [...fileRows, ...readExamples('scams'), ...readExamples('genuine')].map(parseRow);
+  if (!isCrossValidation) {
+    return writeModels(trainModels(rows));
+  }
+  // The project's examples paraphrase each other across templates, so they only train.
+  const reportedRows = new Set(fileRows);
+  return formatReport(crossValidate(rows).filter(({ row }) => reportedRows.has(row)));
 });

@@ -5,18 +5,19 @@ import { extractLinkFeatures } from './model/linkFeatures';
 import { extractTextFeatures } from './model/textFeatures';
 import type { Message } from './parseMessage';
 import { findSignals, type Signal } from './signals/findSignals';
+import { hasTerm } from './signals/findTerms';
 import type { Verdict } from './verdict';
 
-export interface Assessment {
+interface Assessment {
   verdict: Verdict;
   signals: Signal[];
-  /** The log-odds of a scam. */
-  score: number;
 }
 
 // Thresholds are log-odds, chosen by cross-validation (docs/message-check.md).
 const TEXT_RISK_THRESHOLD = 0.9;
-const TEXT_OK_THRESHOLD = -3.5;
+const TEXT_OK_THRESHOLD = -3.25;
+/** A text about money needs more evidence, because a wrong "Looks OK" costs most there. */
+const MONEY_TEXT_OK_THRESHOLD = -4.25;
 const LINK_RISK_THRESHOLD = 2.25;
 const MIN_KNOWN_WORD_SHARE = 0.5;
 /** Up to this length, the words around a suspicious link say too little to outweigh it. */
@@ -62,14 +63,15 @@ function decideVerdict(signals: Signal[], isScamScore: boolean): Verdict {
   return hasWeight(signals, 'strong', 'weak') ? 'unknown' : 'ok';
 }
 
-function getWordingSignals(score: number, readable: boolean): Signal[] {
+function getWordingSignals(message: Message, score: number, model: LinearModel): Signal[] {
   if (score >= TEXT_RISK_THRESHOLD) {
     return [{ id: 'scamWording', spans: [] }];
   }
-  if (!readable) {
+  if (!isReadable(message, model)) {
     return [{ id: 'unreadable', spans: [] }];
   }
-  return score > TEXT_OK_THRESHOLD
+  const isAboutMoney = hasTerm(message, 'money', 'credential', 'investment', 'crypto');
+  return score > (isAboutMoney ? MONEY_TEXT_OK_THRESHOLD : TEXT_OK_THRESHOLD)
     ? [{ id: 'unclearWording', spans: [] }]
     : [
         { id: 'noRequest', spans: [] },
@@ -87,14 +89,13 @@ export function assessMessage(message: Message, models: Models): Assessment {
     : [...namedSignals];
 
   if (isBareLink(message)) {
-    const score = riskiest?.score ?? -Infinity;
-    return { verdict: decideVerdict(signals, isLinkSuspicious), signals, score };
+    return { verdict: decideVerdict(signals, isLinkSuspicious), signals };
   }
 
   const features = extractTextFeatures(message, namedSignals, riskiest?.score ?? null);
   const score = computeScore(models.text, features);
-  signals.push(...getWordingSignals(score, isReadable(message, models.text)));
+  signals.push(...getWordingSignals(message, score, models.text));
   const isCaptionedLink = isLinkSuspicious && message.tokens.length <= MAX_CAPTION_TOKEN_COUNT;
   const verdict = decideVerdict(signals, score >= TEXT_RISK_THRESHOLD || isCaptionedLink);
-  return { verdict, signals, score };
+  return { verdict, signals };
 }

@@ -37,6 +37,7 @@ describe('verdicts', () => {
     ['a link in a line that poses as a header', `To: a@b.com acme.example/pay\n${CHAT}`],
     ['a request for money', `${CHAT} Can you send me £20?`],
     ['a request for a password', `${CHAT} Tell me your password.`],
+    ['a request for a PIN', `${CHAT} Text us your PIN.`],
     ['another language', 'Hola, necesito que me hagas una transferencia cuanto antes'],
     ['another script beside an official link', '请立即转账 gov.uk'],
     ['no words', '👍👍'],

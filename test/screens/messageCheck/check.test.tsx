@@ -1,7 +1,10 @@
 import { act } from '@testing-library/react-native';
 import { FAMILY_SCAM, GENUINE_TEXT, PARCEL_SCAM, UNCLEAR_TEXT } from '../../fixtures/messageCheck';
-import { createPhone, renderApp } from '../../support/renderApp';
+import { createPhone, renderApp, storeSession } from '../../support/renderApp';
+import type { TestAccount } from '../../support/TestServer';
 import { checkText, FIELD_LABEL, openCheckTab } from './checkSteps';
+
+const ACCOUNT = { token: 'token', user: { id: 'user', email: 'sam@example.com' } } as TestAccount;
 
 describe('the result', () => {
   test('names the verdict, the kind of scam and the reasons', async () => {
@@ -42,6 +45,19 @@ describe('the result', () => {
 
     expect(fetch).not.toHaveBeenCalled();
     expect(phone.links.openedUrls).toEqual([]);
+  });
+
+  test('sends only the registrable domain for the website check', async () => {
+    const phone = createPhone();
+    await storeSession(phone, ACCOUNT);
+    const app = await checkText(PARCEL_SCAM, phone);
+    const fetch = jest.spyOn(phone, 'fetch');
+
+    await app.press('Check this website');
+
+    await app.findByText('You’re offline');
+    const bodies = await Promise.all(fetch.mock.calls.map(([request]) => request.json()));
+    expect(bodies).toEqual([{ domain: 'royalmail-parcel.example' }]);
   });
 
   test('copies the address for reporting emails', async () => {
