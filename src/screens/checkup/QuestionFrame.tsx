@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
-import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -14,6 +13,7 @@ import type { Responses } from '../../features/checkup/types';
 import { useServices } from '../../platform/ServicesContext';
 import { useDatabase } from '../../storage/hooks';
 import { ErrorBanner } from '../shared/errorViews';
+import { StepScreen } from '../shared/StepScreen';
 import { ManagedProfileLabel } from './ManagedProfileLabel';
 
 export interface StepProps {
@@ -62,7 +62,7 @@ export function QuestionFrame({
   useAnnouncement(position, prompt);
 
   return (
-    <Screen
+    <StepScreen
       title={t(`areas.${area}.title`)}
       onBack={onBack}
       action={
@@ -96,6 +96,6 @@ export function QuestionFrame({
         <Text color="textSecondary">{hint}</Text>
       </Stack>
       {children}
-    </Screen>
+    </StepScreen>
   );
 }
