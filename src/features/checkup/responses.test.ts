@@ -59,3 +59,22 @@ test('removing a social app keeps the privacy answer', () => {
   const responses = applySocialApps(createResponses(), ['facebook'], NOW);
   expect(getPromptStatus('socialPrivacy', responses, NOW)).toBe('current');
 });
+
+test.each(['no', 'partly'] as const)(
+  'a restored completion does not override a later answer of %s',
+  (choice) => {
+    const completions = { screenLock: getTimestampDaysAgo(5) };
+    const responses = { ...createResponses({ screenLock: choice }), completions };
+    expect(getEffectiveChoice('screenLock', responses, NOW)).toBe(choice);
+  },
+);
+
+test('a later answer of partly keeps an earlier social app guide done', () => {
+  const responses = applyAnswer(facebookDone, 'socialPrivacy', 'partly', addDays(NOW, 1));
+  expect(isGuideDone('facebook', responses, addDays(NOW, 1))).toBe(true);
+});
+
+test('a completion counts after the clock has moved backwards', () => {
+  const answered = createResponses({ simPin: 'no' }, addDays(NOW, 1).toISOString());
+  expect(isGuideDone('simPin', applyCompletion(answered, 'simPin', NOW), NOW)).toBe(true);
+});

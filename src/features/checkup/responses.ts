@@ -15,11 +15,8 @@ export const ANSWER_MAX_AGE_DAYS = 180;
 
 export const EMPTY_RESPONSES: Responses = { answers: {}, socialApps: null, completions: {} };
 
-function isCurrent(timestamp: string | undefined, now: Date): boolean {
-  return (
-    timestamp !== undefined &&
-    differenceInCalendarDays(now, parseISO(timestamp)) <= ANSWER_MAX_AGE_DAYS
-  );
+function isCurrent(timestamp: string, now: Date): boolean {
+  return differenceInCalendarDays(now, parseISO(timestamp)) <= ANSWER_MAX_AGE_DAYS;
 }
 
 function omitKeys<Key extends string, Value>(
@@ -61,8 +58,27 @@ export function listFixGuideIds(questionId: QuestionId, responses: Responses): G
   return fix === 'socialAppGuides' ? (responses.socialApps?.apps ?? []) : [fix];
 }
 
+function findQuestionId(guideId: GuideId, responses: Responses): QuestionId | undefined {
+  return QUESTION_IDS.find((questionId) =>
+    listFixGuideIds(questionId, responses).includes(guideId),
+  );
+}
+
+/** `applyAnswer` deletes a superseded completion, but restoring a backup can bring it back. */
+function isSuperseded(guideId: GuideId, doneAt: string, responses: Responses): boolean {
+  const questionId = findQuestionId(guideId, responses);
+  const answer = questionId && responses.answers[questionId];
+  if (!answer || answer.answeredAt <= doneAt) {
+    return false;
+  }
+  return answer.choice !== 'partly' || listFixGuideIds(questionId, responses).length === 1;
+}
+
 export function isGuideDone(guideId: GuideId, responses: Responses, now: Date): boolean {
-  return isCurrent(responses.completions[guideId], now);
+  const doneAt = responses.completions[guideId];
+  return (
+    doneAt !== undefined && isCurrent(doneAt, now) && !isSuperseded(guideId, doneAt, responses)
+  );
 }
 
 /**
@@ -135,7 +151,11 @@ export function applySocialApps(responses: Responses, apps: SocialApp[], now: Da
 }
 
 export function applyCompletion(responses: Responses, guideId: GuideId, now: Date): Responses {
-  return { ...responses, completions: { ...responses.completions, [guideId]: now.toISOString() } };
+  // If the clock has moved backwards, the answer must not supersede this completion.
+  const questionId = findQuestionId(guideId, responses);
+  const answeredAt = (questionId && responses.answers[questionId]?.answeredAt) ?? '';
+  const doneAt = answeredAt > now.toISOString() ? answeredAt : now.toISOString();
+  return { ...responses, completions: { ...responses.completions, [guideId]: doneAt } };
 }
 
 export function removeCompletion(responses: Responses, guideId: GuideId): Responses {
