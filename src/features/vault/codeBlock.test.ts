@@ -68,3 +68,14 @@ test('reads back any list of random mixed-case codes', () => {
     { seed: 1 },
   );
 });
+
+test.each([
+  ['otter\nlantern\nmaple\nlantern', 'otter lantern maple lantern'],
+  ['1. otter\n2. lantern\n3. maple', '1. otter 2. lantern 3. maple'],
+])('keeps every word of the multi-line phrase %j in order', (text, expectedCode) => {
+  expect(parseCodeBlock(text)).toEqual({ codes: [expectedCode], otherLines: [] });
+});
+
+test('reads lower-case codes of one length separately', () => {
+  expect(parseCodeBlock('qwhzmtkp\nbdnxrvla').codes).toEqual(['qwhzmtkp', 'bdnxrvla']);
+});

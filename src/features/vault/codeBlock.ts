@@ -24,12 +24,26 @@ export function parseCodeBlock(text: string): CodeBlock {
     .map((line) => line.trim())
     .filter((line) => line !== '');
 
+  // The words of a phrase can repeat, and their order matters.
+  if (isRecoveryPhrase(lines)) {
+    return { codes: [lines.join(' ')], otherLines: [] };
+  }
+
   const blocks = lines.map(parseLine);
   const codes = blocks.flatMap((block) => block.codes);
   if (codes.length === 0) {
     return { codes: [...new Set(lines)], otherLines: [] };
   }
   return { codes: [...new Set(codes)], otherLines: blocks.flatMap((block) => block.otherLines) };
+}
+
+/** Matches a list of lower-case words. Unlike generated codes, they differ in length. */
+function isRecoveryPhrase(lines: string[]): boolean {
+  const words = lines
+    .flatMap((line) => line.split(CELL_SEPARATOR))
+    .flatMap((cell) => cell.match(/\S+/g) ?? []);
+  const lengths = new Set(words.map((word) => word.length));
+  return lengths.size > 1 && words.every((word) => /^[a-z]+$/.test(word));
 }
 
 function parseLine(line: string): CodeBlock {
