@@ -2,7 +2,8 @@ export type ToolsRoutes = {
   PasswordGenerator: undefined;
   Vault: undefined;
   Estate: undefined;
-  EstateEntryForm: { entryId: string } | undefined;
+  /** `contactId` is selected in a new entry. */
+  EstateEntryForm: { entryId?: string; contactId?: string } | undefined;
   TrustedContact: { contactId: string };
   TrustedContactForm: { contactId: string } | undefined;
   LegacyGuides: undefined;

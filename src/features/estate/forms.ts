@@ -28,7 +28,6 @@ export const NEW_ENTRY_VALUES: Partial<EntryFormValues> = {
   username: '',
   wish: 'undecided',
   notes: '',
-  contactIds: [],
 };
 
 export const contactFormSchema = z.object({

@@ -123,3 +123,13 @@ test('opens a provider’s website from its legacy guide', async () => {
 
   expect(app.phone.links.openedUrls).toEqual(['https://myaccount.google.com/']);
 });
+
+test('an account added from a contact’s screen is shared with them', async () => {
+  const app = await openFilledList();
+  await app.press('Alex');
+  await fillNewEntry(app);
+
+  await app.press('Save');
+
+  expect(await app.findByRole('switch', { name: /^Photobox/ })).toBeChecked();
+});

@@ -49,11 +49,12 @@ export function EstateEntryFormScreen({ navigation, route }: ScreenProps<'Estate
   const dialog = useDialog();
   const toast = useToast();
   const showError = useShowError();
-  const entry = useRecord(estateEntryCollection, route.params?.entryId);
+  const { entryId: editedEntryId, contactId } = route.params ?? {};
+  const entry = useRecord(estateEntryCollection, editedEntryId);
   const [entryId] = useState(() => entry?.id ?? createRecordId());
   const draft = useDraftForm<EntryFormValues>({
-    draftId: `estateEntry:${route.params?.entryId ?? 'new'}`,
-    defaultValues: entry ?? NEW_ENTRY_VALUES,
+    draftId: `estateEntry:${editedEntryId ?? 'new'}`,
+    defaultValues: entry ?? { ...NEW_ENTRY_VALUES, contactIds: contactId ? [contactId] : [] },
     resolver: zodResolver(entryFormSchema),
   });
   const { control } = draft.form;
@@ -79,7 +80,7 @@ export function EstateEntryFormScreen({ navigation, route }: ScreenProps<'Estate
 
   return (
     <DraftFormScreen
-      title={t(route.params ? 'estate.entry.editTitle' : 'estate.entry.add')}
+      title={t(editedEntryId ? 'estate.entry.editTitle' : 'estate.entry.add')}
       draft={draft}
       onSave={saveEntry}
     >
@@ -117,7 +118,7 @@ export function EstateEntryFormScreen({ navigation, route }: ScreenProps<'Estate
         label={t('estate.entry.notes')}
         hint={t('estate.entry.notesHint')}
       />
-      {route.params && entry && (
+      {entry && (
         <Button
           variant="dangerText"
           label={t('estate.entry.delete')}

@@ -116,7 +116,7 @@ export function TrustedContactScreen({ navigation, route }: ScreenProps<'Trusted
             icon="add"
             title={t('estate.entry.add')}
             arrow="chevron"
-            onPress={() => navigation.navigate('EstateEntryForm')}
+            onPress={() => navigation.navigate('EstateEntryForm', { contactId })}
           />
         </RowGroup>
       </Section>
