@@ -5,7 +5,12 @@ import { defineCollection } from '../../storage/collection';
 export const versionHistoryCollection = defineCollection({
   name: 'backupVersions',
   version: 1,
-  schema: z.object({ id: z.string(), versionIds: z.array(z.string()) }),
+  schema: z.object({
+    id: z.string(),
+    versionIds: z.array(z.string()),
+    /** True from a change of recovery key until the collection is next backed up or restored. */
+    isKeyReplaced: z.optional(z.boolean()),
+  }),
   isDeviceOnly: true,
 });
 

@@ -1,5 +1,5 @@
 import type { Change } from '../../storage/changes';
-import type { Entry, StoredRecord } from '../../storage/collection';
+import type { Collection, Entry, StoredRecord } from '../../storage/collection';
 import { getVersionId } from './versionHistory';
 
 export interface KnownVersions {
@@ -7,9 +7,15 @@ export interface KnownVersions {
   backup: ReadonlySet<string>;
 }
 
+/** The conflicting version of record `sourceId`, under a new ID. */
+export interface RecordCopy {
+  collection: Collection;
+  sourceId: string;
+  record: StoredRecord;
+}
+
 export interface RecordChanges {
-  /** Conflicting versions, stored under new IDs. */
-  copies: Change[];
+  copies: RecordCopy[];
   /** The current version of each record that is added, updated or in conflict. */
   writes: Change[];
 }

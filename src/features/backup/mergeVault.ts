@@ -63,7 +63,8 @@ export function mergeVault(
       continue;
     }
     if (conflicting) {
-      changes.copies.push(putItem({ ...conflicting.record, id: createRecordId() }));
+      const record = sealItem({ ...conflicting.record, id: createRecordId() }, local.key);
+      changes.copies.push({ collection: vaultItemCollection, sourceId: id, record });
     }
     if (current === backupEntry || conflicting) {
       changes.writes.push(putItem(current.record, current.updatedAt));

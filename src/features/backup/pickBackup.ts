@@ -2,6 +2,7 @@ import type { Services } from '../../platform/services';
 import type { LocalDatabase } from '../../storage/LocalDatabase';
 import { BackupError, MAX_BACKUP_BYTES, parseBackupFile, type BackupFile } from './backupFile';
 import { openBackup, type OpenedBackup } from './restoreBackup';
+import { waitForPaint } from './waitForPaint';
 
 export interface PickedBackup {
   file: BackupFile;
@@ -21,6 +22,7 @@ export async function pickBackup(
   if (pickedFile.byteCount > MAX_BACKUP_BYTES) {
     throw new BackupError('notBackup');
   }
+  await waitForPaint();
   const file = parseBackupFile(await pickedFile.readText());
   const storedKey = await secureStore.getItem('recoveryKey');
   try {

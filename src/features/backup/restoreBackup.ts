@@ -10,6 +10,7 @@ import { sealedItemSchema } from '../vault/vaultItem';
 import { readVaultKey, writeVaultKey } from '../vault/vaultKey';
 import { BackupError, openBackupFile, type BackupContents, type BackupFile } from './backupFile';
 import { LAST_BACKUP_ID, lastBackupCollection } from './collections';
+import { copyCaseRecords } from './copyCaseRecords';
 import { BACKED_UP_SECURE_KEYS } from './createBackup';
 import { mergeEntry, type KnownVersions, type RecordChanges } from './mergeEntry';
 import { mergeVault } from './mergeVault';
@@ -59,10 +60,12 @@ export async function restoreBackup(
     .concat(vaultChanges);
   const copies = allChanges.flatMap((changes) => changes.copies);
   const writes = allChanges.flatMap((changes) => changes.writes);
+  const copyWrites = copies.map(({ collection, record }) => putRecord(collection, record));
 
   // A batch can stop part-way on iOS, so a version is copied before it is replaced or marked known.
   await database.write([
-    ...copies,
+    ...copyWrites,
+    ...copyCaseRecords(database, copies, [...copyWrites, ...writes]),
     ...writes,
     ...mergeVersionHistory(database, backup.versionHistory),
     ...updateLastBackup(database, backup.createdAt),
@@ -126,7 +129,8 @@ function mergeCollection(
       continue;
     }
     if (conflicting && collection.isUserAuthored) {
-      changes.copies.push(putRecord(collection, { ...conflicting.record, id: createRecordId() }));
+      const record = { ...conflicting.record, id: createRecordId() };
+      changes.copies.push({ collection, sourceId: conflicting.record.id, record });
     }
     if (current === backupEntry || conflicting) {
       changes.writes.push(putRecord(collection, current.record, current.updatedAt));

@@ -4,6 +4,7 @@ import type { LocalDatabase } from '../../storage/LocalDatabase';
 import { authenticateOwner, type AuthenticationOutcome } from '../vault/authentication';
 import { readVaultKey } from '../vault/vaultKey';
 import { buildBackupDocument, collectBackupContents, type BackupReceipt } from './createBackup';
+import { waitForPaint } from './waitForPaint';
 
 export type ShareBackupResult =
   | { status: 'shared'; receipt: BackupReceipt }
@@ -34,6 +35,7 @@ export async function shareBackup(
     }
   }
 
+  await waitForPaint();
   const contents = await collectBackupContents(database, secureStore, vaultKey, clock.getNow());
   await documents.shareFile(buildBackupDocument(contents, recoveryKey));
   const { createdAt, versionHistory } = contents;

@@ -28,12 +28,13 @@ export function mergeVersionHistory(database: LocalDatabase, history: VersionHis
   );
 }
 
-/** Counts the user-authored records whose current version is in no backup. */
+/** Counts the user-authored records whose current version is in no backup that still counts. */
 export function countPendingRecords(database: LocalDatabase): number {
   return database.collections
     .filter((collection) => collection.isUserAuthored)
     .flatMap((collection) => {
-      const backedUpIds = new Set(readVersionIds(database, collection.name));
+      const history = database.get(versionHistoryCollection, collection.name);
+      const backedUpIds = new Set(history?.isKeyReplaced ? [] : history?.versionIds);
       const entries = [...database.getEntries(collection).values()];
       return entries.filter((entry) => !backedUpIds.has(getVersionId(entry)));
     }).length;

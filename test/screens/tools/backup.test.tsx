@@ -1,17 +1,12 @@
 import { formatCode } from '../../../src/crypto/base32Code';
+import * as secretbox from '../../../src/crypto/secretbox';
 import { generateRecoveryKey } from '../../../src/features/backup/recoveryKey';
 import { createBackupPhone, RECOVERY_KEY } from '../../fixtures/backupPhone';
 import { buildVaultItem } from '../../fixtures/tools';
 import { createPhone, renderApp, type RunningApp } from '../../support/renderApp';
-import { createPhoneWithVault, openTool, readStorage } from './openTools';
+import { createPhoneWithVault, openBackupWithStoredKey, openTool, readStorage } from './openTools';
 
 const OTHER_KEY = generateRecoveryKey(createPhone().random.fillRandomBytes);
-
-async function openBackupWithStoredKey() {
-  const phone = await createPhoneWithVault();
-  await phone.secureStore.setItem('recoveryKey', RECOVERY_KEY);
-  return openTool('Back up and restore', phone);
-}
 
 async function createBackupText(): Promise<string> {
   const source = await createBackupPhone();
@@ -183,4 +178,59 @@ test('shows a restore that fails on a full disk', async () => {
   await app.press('Restore');
 
   expect(await app.findByText('That didn’t save')).toBeOnTheScreen();
+});
+
+test('offers sign-in after a restore on a new phone', async () => {
+  const app = await chooseFromWelcome(await createBackupText());
+  await enterKey(app, RECOVERY_KEY);
+
+  await app.press('Restore');
+
+  expect(await app.findByText('Did you have an account?')).toBeOnTheScreen();
+});
+
+describe('progress', () => {
+  /** Resolves to whether `text` is rendered when the next ciphertext is encoded or decoded. */
+  function isShownAtNextCiphertext(app: RunningApp, text: string): Promise<boolean> {
+    return new Promise((resolve) => {
+      for (const functionName of ['sealJson', 'openJson'] as const) {
+        const original = secretbox[functionName] as (...args: unknown[]) => never;
+        jest.spyOn(secretbox, functionName).mockImplementation((...args: unknown[]) => {
+          resolve(app.queryByText(text) !== null);
+          return original(...args);
+        });
+      }
+    });
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('shows before a backup is encrypted', async () => {
+    const app = await openBackupWithStoredKey();
+    const isShown = isShownAtNextCiphertext(app, 'Making your backup…');
+
+    await app.press('Back up now');
+
+    expect(await isShown).toBe(true);
+  });
+
+  test('shows before a backup is decrypted', async () => {
+    const app = await chooseFromWelcome(await createBackupText());
+    const isShown = isShownAtNextCiphertext(app, 'Opening your backup…');
+
+    await enterKey(app, RECOVERY_KEY);
+
+    expect(await isShown).toBe(true);
+  });
+
+  test('shows before a backup is merged', async () => {
+    const app = await chooseFromWelcome(await createBackupText());
+    await enterKey(app, RECOVERY_KEY);
+    await app.findByText('Ready to restore');
+    const isShown = isShownAtNextCiphertext(app, 'Restoring your records…');
+
+    await app.press('Restore');
+
+    expect(await isShown).toBe(true);
+  });
 });

@@ -1,4 +1,5 @@
 import type { VaultItem } from '../../../src/features/vault/vaultItem';
+import { RECOVERY_KEY } from '../../fixtures/backupPhone';
 import { buildVaultItem, storeVaultItems } from '../../fixtures/tools';
 import { createPhone, openDatabase, renderApp, type Phone } from '../../support/renderApp';
 
@@ -14,6 +15,12 @@ export async function openTool(name: string, phone: Phone = createPhone()) {
   await app.openTab('Tools');
   await app.press(name);
   return app;
+}
+
+export async function openBackupWithStoredKey() {
+  const phone = await createPhoneWithVault();
+  await phone.secureStore.setItem('recoveryKey', RECOVERY_KEY);
+  return openTool('Back up and restore', phone);
 }
 
 /** Returns every key and value that `phone` stores. */

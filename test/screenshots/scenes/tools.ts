@@ -162,6 +162,15 @@ export const scenes: Scenes = {
     await app.capture('recovery-key-hidden');
     await app.press('Show my recovery key');
     await app.capture('recovery-key');
+    await app.press('Get a new key');
+    await app.capture('recovery-key-replace');
+    await app.press('Show my new key');
+    await app.waitForText('Write this down');
+    await app.press('Copy');
+    await app.press('I’ve written it down');
+    await app.fill('Recovery key', await app.steer(({ clipboard }) => clipboard.text));
+    await app.press('Use this key');
+    await app.capture('backup-key-replaced');
   },
 
   async restore({ launch }) {

@@ -15,6 +15,7 @@ import { useToast } from '../../../components/ToastProvider';
 import { recordBackup, type BackupReceipt } from '../../../features/backup/createBackup';
 import { shareBackup } from '../../../features/backup/shareBackup';
 import { useBackupStatus, type BackupStatus } from '../../../features/backup/useBackupStatus';
+import { useHasRecoveryKey } from '../../../features/backup/useHasRecoveryKey';
 import { vaultItemCollection } from '../../../features/vault/collections';
 import { formatTimestamp } from '../../../format/calendarDate';
 import { useServices } from '../../../platform/ServicesContext';
@@ -32,6 +33,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
   const dialog = useDialog();
   const toast = useToast();
   const status = useBackupStatus();
+  const hasRecoveryKey = useHasRecoveryKey();
   const hasVaultItems = useEntries(vaultItemCollection).size > 0;
   const [isVaultSelected, setIsVaultSelected] = useState(true);
 
@@ -57,7 +59,13 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
   const result = backup.data;
 
   if (result?.status === 'recoveryKeyMissing') {
-    return <RecoveryKeySetup onSaved={() => backup.mutate()} onCancel={backup.reset} />;
+    return (
+      <RecoveryKeySetup
+        submitLabel={t('recoveryKey.confirm')}
+        onSaved={() => backup.mutate()}
+        onCancel={backup.reset}
+      />
+    );
   }
 
   return (
@@ -66,7 +74,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
       footer={
         <Button
           icon="cloud-upload-outline"
-          label={t('backup.start')}
+          label={t(backup.isPending ? 'backup.running' : 'backup.start')}
           isLoading={backup.isPending}
           onPress={backup.mutate}
         />
@@ -110,7 +118,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
             arrow="chevron"
             onPress={() => navigation.navigate('Restore')}
           />
-          {status.lastBackupAt !== undefined && (
+          {hasRecoveryKey && (
             <Row
               icon="key-outline"
               title={t('recoveryKey.title')}

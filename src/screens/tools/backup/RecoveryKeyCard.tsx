@@ -9,11 +9,13 @@ import { Text } from '../../../components/Text';
 import { formatCode, splitCode } from '../../../crypto/base32Code';
 import { MONOSPACE_FONT_FAMILY } from '../monospace';
 import { useCopyText } from '../useCopyText';
+import { usePreventScreenCapture } from '../usePreventScreenCapture';
 
 /** The key in groups of four, with advice on keeping it. */
 export function RecoveryKeyCard({ recoveryKey }: { recoveryKey: string }) {
   const { t } = useTranslation('tools');
   const copyText = useCopyText();
+  usePreventScreenCapture();
   const groups = splitCode(recoveryKey);
   // Spaces make a screen reader spell each group instead of pronouncing it.
   const spokenKey = groups.map((group) => [...group].join(' ')).join(', ');

@@ -4,19 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/FormFields';
-import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
-import { useAndroidBack } from '../../../components/useAndroidBack';
 import { recoveryKeyFormSchema } from '../../../features/backup/recoveryKeyForm';
 import { useShowError } from '../../shared/errorViews';
+import { StepScreen } from '../../shared/StepScreen';
 import { MONOSPACE_FONT_FAMILY } from '../monospace';
 import { SECRET_INPUT_PROPS } from '../secretInputProps';
+import { usePreventScreenCapture } from '../usePreventScreenCapture';
 
 interface RecoveryKeyEntryProps {
   screenTitle: string;
   title: string;
   message: string;
   submitLabel: string;
+  /** Replaces `submitLabel` while `onSubmit` runs. */
+  pendingLabel?: string;
   backLabel: string;
   /** Receives a well-formed key. Resolves to the field's error message, or to null if accepted. */
   onSubmit: (recoveryKey: string) => Promise<string | null>;
@@ -24,15 +26,23 @@ interface RecoveryKeyEntryProps {
 }
 
 /** A screen that asks for a recovery key. */
-export function RecoveryKeyEntry(props: RecoveryKeyEntryProps) {
-  const { screenTitle, title, message, submitLabel, backLabel, onSubmit, onBack } = props;
+export function RecoveryKeyEntry({
+  screenTitle,
+  title,
+  message,
+  submitLabel,
+  pendingLabel = submitLabel,
+  backLabel,
+  onSubmit,
+  onBack,
+}: RecoveryKeyEntryProps) {
   const { t } = useTranslation('tools', { keyPrefix: 'recoveryKey' });
   const showError = useShowError();
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: { recoveryKey: '' },
     resolver: zodResolver(recoveryKeyFormSchema),
   });
-  useAndroidBack(onBack);
+  usePreventScreenCapture();
 
   const submit = handleSubmit(async ({ recoveryKey }) => {
     const errorMessage = await onSubmit(recoveryKey).catch(showError);
@@ -42,10 +52,16 @@ export function RecoveryKeyEntry(props: RecoveryKeyEntryProps) {
   });
 
   return (
-    <Screen
+    <StepScreen
       title={screenTitle}
       onBack={onBack}
-      footer={<Button label={submitLabel} isLoading={formState.isSubmitting} onPress={submit} />}
+      footer={
+        <Button
+          label={formState.isSubmitting ? pendingLabel : submitLabel}
+          isLoading={formState.isSubmitting}
+          onPress={submit}
+        />
+      }
     >
       <Text role="heading" variant="headline">
         {title}
@@ -65,7 +81,7 @@ export function RecoveryKeyEntry(props: RecoveryKeyEntryProps) {
         style={styles.input}
       />
       <Button variant="text" label={backLabel} onPress={onBack} />
-    </Screen>
+    </StepScreen>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
@@ -6,7 +6,6 @@ import { HeroCard } from '../../../components/HeroCard';
 import type { IconName } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
-import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import {
@@ -15,6 +14,7 @@ import {
   type OpenedBackup,
   type RestoreSummary,
 } from '../../../features/backup/restoreBackup';
+import { waitForPaint } from '../../../features/backup/waitForPaint';
 import { estateEntryCollection } from '../../../features/estate/collections';
 import { caseCollection } from '../../../features/scamHelp/collections';
 import { useRequestReminderPermission } from '../../../features/scamHelp/useDeadlineReminders';
@@ -23,6 +23,7 @@ import { formatTimestamp } from '../../../format/calendarDate';
 import { useServices } from '../../../platform/ServicesContext';
 import { useDatabase } from '../../../storage/hooks';
 import { ErrorBanner } from '../../shared/errorViews';
+import { StepScreen } from '../../shared/StepScreen';
 import { HeroHeading } from '../HeroHeading';
 
 interface RestoreReviewProps {
@@ -36,11 +37,17 @@ export function RestoreReview({ backup, onRestored, onBack }: RestoreReviewProps
   const { t } = useTranslation('tools', { keyPrefix: 'restore' });
   const { secureStore } = useServices();
   const database = useDatabase();
+  const queryClient = useQueryClient();
   const requestReminderPermission = useRequestReminderPermission();
   const caseCount = getBackupEntries(backup, caseCollection).length;
   const restoring = useMutation({
-    mutationFn: () => restoreBackup(database, secureStore, backup),
+    async mutationFn() {
+      await waitForPaint();
+      return restoreBackup(database, secureStore, backup);
+    },
     onSuccess(summary) {
+      // Some queries read keychain entries, which the restore may have added.
+      void queryClient.invalidateQueries();
       // A new phone schedules no deadline reminder until notifications are allowed.
       if (caseCount > 0) {
         requestReminderPermission();
@@ -56,11 +63,15 @@ export function RestoreReview({ backup, onRestored, onBack }: RestoreReviewProps
   const otherCount = backup.entries.length - caseCount - vaultCount - estateCount;
 
   return (
-    <Screen
+    <StepScreen
       title={t('title')}
-      onBack={onBack}
+      onBack={() => !restoring.isPending && onBack()}
       footer={
-        <Button label={t('confirm')} isLoading={restoring.isPending} onPress={restoring.mutate} />
+        <Button
+          label={t(restoring.isPending ? 'running' : 'confirm')}
+          isLoading={restoring.isPending}
+          onPress={restoring.mutate}
+        />
       }
     >
       <HeroCard>
@@ -80,7 +91,7 @@ export function RestoreReview({ backup, onRestored, onBack }: RestoreReviewProps
         </RowGroup>
       </Section>
       <Banner message={t('mergeNote')} />
-    </Screen>
+    </StepScreen>
   );
 }
 

@@ -14,6 +14,8 @@ import {
   type OpenedBackup,
   type RestoreSummary,
 } from '../../../features/backup/restoreBackup';
+import { waitForPaint } from '../../../features/backup/waitForPaint';
+import { useIsSignedIn } from '../../../features/session/hooks';
 import { useServices } from '../../../platform/ServicesContext';
 import type { ScreenProps } from '../../../routes/navigators';
 import { useDatabase } from '../../../storage/hooks';
@@ -46,6 +48,7 @@ export function RestoreScreen() {
   });
 
   async function openWithKey(file: BackupFile, recoveryKey: string): Promise<string | null> {
+    await waitForPaint();
     try {
       setStep({ name: 'review', backup: openBackup(database, file, recoveryKey) });
     } catch (error) {
@@ -65,7 +68,7 @@ export function RestoreScreen() {
           footer={
             <Button
               icon="folder-open-outline"
-              label={t('choose')}
+              label={t(picking.isPending ? 'opening' : 'choose')}
               isLoading={picking.isPending}
               onPress={picking.mutate}
             />
@@ -94,6 +97,7 @@ export function RestoreScreen() {
           title={t('keyTitle')}
           message={t('keyMessage')}
           submitLabel={t('open')}
+          pendingLabel={t('opening')}
           backLabel={t('chooseAnother')}
           onSubmit={(recoveryKey) => openWithKey(step.file, recoveryKey)}
           onBack={() => setStep({ name: 'choose' })}
@@ -115,6 +119,7 @@ export function RestoreScreen() {
 function RestoreResult({ restoredCount, conflictCount }: RestoreSummary) {
   const { t } = useTranslation('tools', { keyPrefix: 'restore' });
   const navigation = useNavigation<ScreenProps<'Restore'>['navigation']>();
+  const isSignedIn = useIsSignedIn();
   useAnnouncement(t('doneTitle'));
   return (
     <Screen
@@ -134,6 +139,18 @@ function RestoreResult({ restoredCount, conflictCount }: RestoreSummary) {
           tone="warning"
           title={t('conflictsTitle')}
           message={t('conflicts', { count: conflictCount })}
+        />
+      )}
+      {!isSignedIn && (
+        <Banner
+          icon="person-circle-outline"
+          title={t('signIn.title')}
+          message={t('signIn.message')}
+          action={{
+            label: t('signIn.action'),
+            arrow: 'chevron',
+            onPress: () => navigation.navigate('SignIn'),
+          }}
         />
       )}
     </Screen>
