@@ -4,11 +4,11 @@ import {
   createNewPhone,
   createOrganiser,
   createUser,
-  openHousehold,
   sendInvite,
   submitCode,
   waitForSharedScore,
 } from '../support/household';
+import { renderApps } from '../support/renderApp';
 import { setUpServer } from '../support/setUpServer';
 
 const getServer = setUpServer();
@@ -24,14 +24,19 @@ async function reopenHousehold(app) {
 /** Sam invites Alex, who joins from a second phone and shares a score, all through the screens. */
 async function shareAlexsScore() {
   const [sam, alex] = [await createOrganiser(getServer()), await createUser(getServer(), 'Alex')];
-  const samsApp = await openHousehold(await createNewPhone(getServer(), sam));
+  const alexsPhone = await createNewPhone(getServer(), alex);
+  await storeResponses(alexsPhone, createResponses({}, new Date().toISOString()));
+  const [samsApp, alexsApp] = await renderApps([
+    await createNewPhone(getServer(), sam),
+    alexsPhone,
+  ]);
+
+  await samsApp.press('Household');
   await samsApp.press('Invite someone');
   const message = await sendInvite(samsApp);
   await samsApp.press('Back');
 
-  const alexsPhone = await createNewPhone(getServer(), alex);
-  await storeResponses(alexsPhone, createResponses({}, new Date().toISOString()));
-  const alexsApp = await openHousehold(alexsPhone);
+  await alexsApp.press('Household');
   await alexsApp.press('I have an invite code');
   await submitCode(alexsApp, message);
   await alexsApp.press('Yes, 18 or over', 'radio');

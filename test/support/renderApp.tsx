@@ -1,5 +1,5 @@
-import { act, render, userEvent, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, render, userEvent, waitFor, within } from '@testing-library/react-native';
+import { Platform, View } from 'react-native';
 import { App } from '../../App';
 import {
   createStandInServices,
@@ -42,6 +42,32 @@ export async function renderApp(phone: Phone = createPhone(), { showsWelcome = f
     await updatePreferences(await openDatabase(phone), { hasPassedWelcome: true });
   }
   const view = render(<App services={phone} />);
+  return { ...view, ...(await createDriver(view, phone)) };
+}
+
+/** Launches the app on Home on each phone. Testing Library sends events to one tree, so they share it. */
+export async function renderApps(phones: Phone[]) {
+  for (const phone of phones) {
+    await updatePreferences(await openDatabase(phone), { hasPassedWelcome: true });
+  }
+  const root = render(
+    <>
+      {phones.map((phone, index) => (
+        <View key={index} testID={`phone-${index}`}>
+          <App services={phone} />
+        </View>
+      ))}
+    </>,
+  );
+  const apps = [];
+  for (const [index, phone] of phones.entries()) {
+    const view = within(root.getByTestId(`phone-${index}`));
+    apps.push({ ...view, ...(await createDriver(view, phone)) });
+  }
+  return apps;
+}
+
+async function createDriver(view: ReturnType<typeof within>, phone: Phone) {
   await waitFor(() => expect(view.queryByTestId('launch-screen')).toBeNull());
   const user = userEvent.setup();
 
@@ -60,7 +86,6 @@ export async function renderApp(phone: Phone = createPhone(), { showsWelcome = f
   }
 
   return {
-    ...view,
     phone,
     user,
     press,

@@ -88,7 +88,7 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
       },
       {
         data: 'Your phone’s notification address',
-        when: 'While notifications are on. Every alert has the same words, and names no address or breach.',
+        when: 'While notifications and Watch are on. Every alert has the same words, and names no address or breach.',
         recipients: [HEARTHWATCH, 'Apple (APNs) or Google (Firebase)'],
         operationIds: ['setPushToken', 'deletePushToken'],
       },

@@ -99,6 +99,7 @@ export function CodeEntryScreen({
         onChangeText={changeCode}
         error={isIncomplete ? t('code.incomplete') : problem && t(`code.problems.${problem}`)}
         hint={t('code.hint')}
+        placeholder="••••••"
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

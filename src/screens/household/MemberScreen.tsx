@@ -21,6 +21,8 @@ import { useHousehold } from '../../features/household/hooks';
 import { useRemoveMember } from '../../features/household/mutations';
 import type { MemberView } from '../../features/household/view';
 import { useOverview } from '../../features/overview/useOverview';
+import { OWN_PROFILE_ID } from '../../features/profiles/localProfile';
+import { useProfile } from '../../features/profiles/useProfiles';
 import { formatLongDate, formatTimestampDate } from '../../format/calendarDate';
 import type { ScreenProps } from '../../routes/navigators';
 import { useShowError } from '../shared/errorViews';
@@ -69,6 +71,7 @@ export function MemberScreen({ route }: ScreenProps<'HouseholdMember'>) {
 
 function MemberHero({ member }: { member: MemberView }) {
   const { t } = useTranslation(['household', 'checkup']);
+  const isViewerAdult = useProfile(OWN_PROFILE_ID)?.isAdult ?? true;
   const { displayName, sharedScore } = member;
   return (
     <HeroCard>
@@ -87,7 +90,7 @@ function MemberHero({ member }: { member: MemberView }) {
         <Text variant="secondary" align="center">
           {sharedScore
             ? t('member.scoreDate', { date: formatLongDate(sharedScore.date) })
-            : t(`people.${getNoScoreReason(member)}`)}
+            : t(`people.${getNoScoreReason(member, isViewerAdult)}`)}
         </Text>
       </Stack>
     </HeroCard>

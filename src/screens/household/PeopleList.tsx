@@ -93,6 +93,7 @@ function LocalProfileRow({ seat, profileId }: { seat: Seat; profileId: string })
 function MemberRow({ seat, member }: { seat: Seat; member: MemberView }) {
   const { t } = useTranslation('household', { keyPrefix: 'people' });
   const navigation = useNavigation();
+  const isViewerAdult = useProfile(OWN_PROFILE_ID)?.isAdult ?? true;
   const { profileId, displayName, role, sharedScore } = member;
   return (
     <Row
@@ -104,7 +105,7 @@ function MemberRow({ seat, member }: { seat: Seat; member: MemberView }) {
               role: t(role === 'organiser' ? 'organiser' : 'member'),
               date: formatShortDate(sharedScore.date),
             })
-          : t(getNoScoreReason(member))
+          : t(getNoScoreReason(member, isViewerAdult))
       }
       trailing={<SeatStatus seat={seat} score={sharedScore?.score ?? null} />}
       arrow="chevron"

@@ -1,7 +1,13 @@
 import type { MemberView } from '../../features/household/view';
 
-/** Returns the `people` string key that says why `member` shows no score. */
-export function getNoScoreReason({ isAdult, needsReconnection, isSharingScore }: MemberView) {
+/** Returns the `people` string key for a member who shows no score. */
+export function getNoScoreReason(
+  { role, isAdult, needsReconnection, isSharingScore }: MemberView,
+  isViewerAdult: boolean,
+) {
+  if (!isViewerAdult) {
+    return role === 'organiser' ? 'organiser' : 'member';
+  }
   if (!isAdult) {
     return 'child';
   }
