@@ -2,12 +2,13 @@ import { AREAS } from '../../content/checkup/areas';
 import type { PromptId } from '../../content/checkup/questions';
 import { listDoneActions, listOpenActions } from './actionPlan';
 import { evaluateAreas } from './levels';
-import { calculateScore } from './score';
+import { calculateScore, getHighestScore } from './score';
 import type { Action, AreaResults, CheckupInput, GuideAction } from './types';
 
 export interface Checkup {
   /** Null until the profile has answered a question. */
   score: number | null;
+  highestScore: number;
   results: AreaResults;
   openActions: Action[];
   doneActions: GuideAction[];
@@ -22,6 +23,7 @@ export function evaluateCheckup(input: CheckupInput, now: Date): Checkup {
   const hasStarted = Object.keys(responses.answers).length > 0 || responses.socialApps !== null;
   return {
     score: hasStarted ? calculateScore(results) : null,
+    highestScore: getHighestScore(input.device),
     results,
     openActions,
     doneActions: listDoneActions(openActions, responses, now),

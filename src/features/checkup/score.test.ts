@@ -135,3 +135,11 @@ describe('for any input', () => {
     );
   });
 });
+
+test.each([SECURE_DEVICE, null])(
+  'the stated highest score is reachable with device %j',
+  (device) => {
+    const { score, highestScore } = evaluateCheckup(createCheckupInput({ device }), NOW);
+    expect(highestScore).toBe(score);
+  },
+);

@@ -4,7 +4,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { AREAS } from '../../content/checkup/areas';
-import { calculateScore, HIGHEST_SCORE } from '../../features/checkup/score';
+import { calculateScore } from '../../features/checkup/score';
 import { useCheckup } from '../../features/checkup/useCheckup';
 import { AREA_ICONS } from './appearance';
 import { LevelPill } from './LevelPill';
@@ -18,7 +18,7 @@ interface CheckupResultProps {
 
 export function CheckupResult({ profileId, onOpenPlan }: CheckupResultProps) {
   const { t } = useTranslation('checkup');
-  const { results } = useCheckup(profileId);
+  const { results, highestScore } = useCheckup(profileId);
   return (
     <Screen
       title={t('result.title')}
@@ -27,7 +27,7 @@ export function CheckupResult({ profileId, onOpenPlan }: CheckupResultProps) {
       <ManagedProfileLabel profileId={profileId} />
       <ScoreSummary
         score={calculateScore(results)}
-        detail={t('result.highestScore', { score: HIGHEST_SCORE })}
+        detail={t('result.highestScore', { score: highestScore })}
       />
       <RowGroup>
         {AREAS.map((area) => (

@@ -9,7 +9,6 @@ import { ANSWER_MAX_AGE_DAYS } from '../../features/checkup/responses';
 import {
   calculateScore,
   GETTING_THERE_MIN_SCORE,
-  HIGHEST_SCORE,
   WELL_PROTECTED_MIN_SCORE,
 } from '../../features/checkup/score';
 import { useCheckup } from '../../features/checkup/useCheckup';
@@ -48,7 +47,7 @@ export function ScoreScreen({ route }: ScreenProps<'CheckupScore'>) {
             icon="information-circle-outline"
             items={[
               t('rules.average', LEVEL_POINTS),
-              t('rules.highest', { score: HIGHEST_SCORE }),
+              t('rules.highest', { score: checkup.highestScore }),
               t('rules.bands', { high: WELL_PROTECTED_MIN_SCORE, low: GETTING_THERE_MIN_SCORE }),
               t('rules.expiry', { dayCount: ANSWER_MAX_AGE_DAYS }),
               t('rules.privacy'),

@@ -4,6 +4,7 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { radius, spacing } from '../../theme/tokens';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 
 interface HeroHeadingProps {
   icon: IconName;
@@ -11,13 +12,17 @@ interface HeroHeadingProps {
   message?: string;
 }
 
-/** An icon beside a title, at the top of a HeroCard. */
+/** An icon beside a title, at the top of a HeroCard. Large text takes the icon's space. */
 export function HeroHeading({ icon, title, message }: HeroHeadingProps) {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Stack direction="row">
-      <View style={useStyles().badge}>
-        <Icon name={icon} size={26} color="accent" />
-      </View>
+      {!isLargeText && (
+        <View style={styles.badge}>
+          <Icon name={icon} size={26} color="accent" />
+        </View>
+      )}
       <Stack fill gap="none">
         <Text role="heading" variant="title">
           {title}

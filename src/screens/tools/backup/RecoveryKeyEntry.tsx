@@ -86,5 +86,5 @@ export function RecoveryKeyEntry({
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 80, fontFamily: MONOSPACE_FONT_FAMILY, fontSize: 18 },
+  input: { fontFamily: MONOSPACE_FONT_FAMILY, fontSize: 18 },
 });

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
+import { Chips } from '../../../components/Chips';
 import { IconButton } from '../../../components/IconButton';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { useIsLargeText } from '../../../theme/useIsLargeText';
 
 interface LengthControlProps {
   value: number;
@@ -24,6 +26,8 @@ export function LengthControl({
   onChange,
 }: LengthControlProps) {
   const { t } = useTranslation('tools', { keyPrefix: 'generator' });
+  // At large text sizes a SegmentedControl gives each preset its own row.
+  const PresetChoice = useIsLargeText() ? Chips : SegmentedControl;
   return (
     <Card>
       <Stack direction="row" gap="sm">
@@ -46,7 +50,7 @@ export function LengthControl({
           onPress={() => onChange(value + 1)}
         />
       </Stack>
-      <SegmentedControl
+      <PresetChoice
         label={t('length')}
         options={presets.map(String).map((preset) => ({ value: preset, label: preset }))}
         value={String(value)}
