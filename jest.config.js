@@ -4,7 +4,10 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 const [packagesPattern, ...otherPatterns] = iosPreset.transformIgnorePatterns;
-const transformIgnorePatterns = [packagesPattern.replace('(?!(', '(?!(@gorhom|@scure|'), ...otherPatterns];
+const transformIgnorePatterns = [
+  packagesPattern.replace('(?!(', '(?!(@gorhom|@scure|'),
+  ...otherPatterns,
+];
 
 function createPhoneProject(displayName, platform, testMatch) {
   return {
