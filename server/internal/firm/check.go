@@ -2,6 +2,7 @@ package firm
 
 import (
 	"context"
+	"errors"
 	"slices"
 	"sync"
 	"time"
@@ -13,7 +14,7 @@ const (
 	// A check answers within the sum of these.
 	warningListTimeout = 4 * time.Second
 	sourceTimeout      = 8 * time.Second
-	// maxNamesakeLookupCount bounds the register entries read to find a company's FRN.
+	// maxNamesakeLookupCount bounds the register entries read to find a company's FRN or a trading name.
 	maxNamesakeLookupCount = 3
 )
 
@@ -65,7 +66,7 @@ func (s *Service) askWarningList(ctx context.Context, checked subject) (warningA
 // searchArchive searches for the subject's name and sites. It returns what it found even with an error.
 func (s *Service) searchArchive(ctx context.Context, checked subject) ([]Warning, error) {
 	var queries []string
-	if name := splitAliases(checked.name)[0]; getNameKey(name) != "" {
+	if name := getSearchText(checked.name); getNameKey(name) != "" {
 		queries = append(queries, name)
 	}
 	for _, givenSite := range checked.contact.listSites() {
@@ -126,21 +127,43 @@ func (s *Service) askByReferenceNumber(ctx context.Context, referenceNumber stri
 }
 
 // askRegisterByName returns a record only if it has the subject's company number.
+// Its status is "found" without a record if a firm has the subject's name as its registered or trading name.
 func (s *Service) askRegisterByName(ctx context.Context, checked subject) registerAnswer {
 	const source = api.FirmSourceNameFcaRegister
-	page, err := searchExactName(ctx, s.sources.Register, checked.name)
-	if len(page.Items) == 0 && page.IsTruncated {
+	page, err := searchByName(ctx, s.sources.Register, checked.name)
+	if errors.Is(err, ErrNoMatch) && page.IsTruncated {
 		err = ErrNotCovered // The register does not rank results, so the name may be on an unread page.
 	}
-	if checked.companyNumber != "" {
-		for _, namesake := range page.Items[:min(len(page.Items), maxNamesakeLookupCount)] {
-			answer := s.lookUpRecord(ctx, source, s.sources.Register, namesake.Number)
-			if isDataMissing(answer.status) || (answer.record != nil && answer.record.CompanyNumber == checked.companyNumber) {
-				return answer
-			}
+	if err == nil && checked.companyNumber == "" {
+		return registerAnswer{outcome: s.recordOutcome(ctx, source, page.FetchedAt, nil)}
+	}
+
+	// Search results have neither company numbers nor trading names.
+	for _, answer := range s.lookUpClosestFirms(ctx, rankRecords(page.Items, checked.name)) {
+		switch {
+		case isDataMissing(answer.status):
+			return answer
+		case answer.record == nil:
+		case checked.companyNumber != "" && answer.record.CompanyNumber == checked.companyNumber:
+			return answer
+		case answer.record.hasName(checked.name):
+			err = nil
 		}
 	}
 	return registerAnswer{outcome: s.recordOutcome(ctx, source, page.FetchedAt, err)}
+}
+
+// lookUpClosestFirms reads the first maxNamesakeLookupCount of rankedRecords in parallel.
+func (s *Service) lookUpClosestFirms(ctx context.Context, rankedRecords []Record) []registerAnswer {
+	answers := make([]registerAnswer, min(len(rankedRecords), maxNamesakeLookupCount))
+	var group sync.WaitGroup
+	for index := range answers {
+		group.Go(func() {
+			answers[index] = s.lookUpRecord(ctx, api.FirmSourceNameFcaRegister, s.sources.Register, rankedRecords[index].Number)
+		})
+	}
+	group.Wait()
+	return answers
 }
 
 func (s *Service) askCompaniesHouse(ctx context.Context, checked subject) registerAnswer {
@@ -148,7 +171,7 @@ func (s *Service) askCompaniesHouse(ctx context.Context, checked subject) regist
 	if checked.companyNumber != "" {
 		return s.lookUpRecord(ctx, source, s.sources.Companies, checked.companyNumber)
 	}
-	page, err := searchExactName(ctx, s.sources.Companies, checked.name)
+	page, err := searchByName(ctx, s.sources.Companies, checked.name)
 	return registerAnswer{outcome: s.recordOutcome(ctx, source, page.FetchedAt, err)}
 }
 
@@ -174,18 +197,13 @@ func (s *Service) lookUpRecord(ctx context.Context, name api.FirmSourceName, sou
 	return answer
 }
 
-// searchExactName keeps the records that have name's key, current ones first, and returns ErrNoMatch if none does.
-func searchExactName(ctx context.Context, source FirmSource, name string) (Page[Record], error) {
-	page, err := source.Search(ctx, splitAliases(name)[0])
-	if err != nil {
-		return Page[Record]{}, err
+// searchByName returns every search result, with ErrNoMatch if none has name as its registered name.
+func searchByName(ctx context.Context, source FirmSource, name string) (Page[Record], error) {
+	page, err := source.Search(ctx, getSearchText(name))
+	if err == nil && !slices.ContainsFunc(page.Items, func(record Record) bool { return record.hasName(name) }) {
+		err = ErrNoMatch
 	}
-	nameKey := getNameKey(name)
-	page.Items = slices.DeleteFunc(rankRecords(page.Items, name), func(record Record) bool { return getNameKey(record.Name) != nameKey })
-	if len(page.Items) == 0 {
-		return page, ErrNoMatch
-	}
-	return page, nil
+	return page, err
 }
 
 // recordOutcome classifies err and logs a transient failure. A zero fetchedAt means the present.

@@ -65,6 +65,7 @@ func TestFirmVerdictAndWorstFinding(t *testing.T) {
 		"genuine name, no RDAP":          {fields{"name": northgate, "referenceNumber": "999001", "website": "northgate.test"}, "unknown", "websiteMismatch"},
 		"clone's row":                    {fields{"name": "Northgate Capital (Clone of FCA authorised firm)"}, "risk", "warningListMatch"},
 		"clone's own name":               {fields{"name": "northgate private wealth"}, "risk", "warningListMatch"},
+		"trading name that a clone uses": {fields{"name": "Larchmont Bonds", "website": "northgate.example"}, "unknown", "firmNotSelected"},
 		"warned firm's second alias":     {fields{"name": "QCY Markets Ltd"}, "risk", "warningListMatch"},
 		"warned firm's company":          {fields{"name": "SWIFTMOOR LOANS LTD", "companyNumber": "09990006"}, "risk", "warningListMatch"},
 		"former firm":                    {fields{"name": "Harbourlight", "referenceNumber": "999003", "website": "harbourlight.example"}, "risk", "authorisationEnded"},
@@ -126,6 +127,16 @@ func TestAnySourceFailureMakesTheVerdictUnknown(t *testing.T) {
 		}
 		setFailure(nil)
 	}
+}
+
+func TestUnconfiguredFeedAndDomainSourceGiveNoAnswer(t *testing.T) {
+	_, client := startServer(t, func(dependencies *server.Dependencies) {
+		dependencies.Firm.WarningFeed, dependencies.Firm.Domains = firm.UnconfiguredFeed{}, firm.UnconfiguredDomainSource{}
+	})
+
+	result := checkDomain(client, "northgate.example")
+
+	assert.Equal(t, map[api.FirmSourceName]api.FirmSourceStatus{"warningList": "notConfigured", "domainRegistry": "notConfigured"}, getStatuses(result.Sources))
 }
 
 // deadlineRecorder is a domain source that reports its deadline and times out at once.

@@ -9,8 +9,12 @@ import (
 
 var (
 	phonePattern          = regexp.MustCompile(`^\+?[\d\s\p{Zs}\p{Pd}().]+$`)
-	phoneExtensionPattern = regexp.MustCompile(`(?i)(extension|ext\.?|x)\s*\d+$`)
-	nonDigitPattern       = regexp.MustCompile(`\D`)
+	phoneLabelPattern     = regexp.MustCompile(`^(telephone|tel|phone|mobile|mob|call)[\s.:]*`)
+	phoneExtensionPattern = regexp.MustCompile(`(extension|ext\.?|x)\s*\d{1,6}$`)
+	// A UK number has 10 digits after the trunk prefix. Some 0800 numbers, and some under area codes
+	// other than 011x and 01x1, have 9.
+	ukNationalNumberPattern = regexp.MustCompile(`^(\d{10}|800\d{6}|1[2-9][02-9]\d{6})$`)
+	nonDigitPattern         = regexp.MustCompile(`\D`)
 )
 
 type emailAddress struct {
@@ -66,17 +70,22 @@ func (c contact) listSites() []site {
 
 // parseEmail accepts a bare address, a mailto: link or "Name <address>".
 // A display name is discarded, because the sender can set it to any address.
+// Text with a second address is invalid, because a match on one says nothing about the other.
 func parseEmail(text string) (emailAddress, error) {
 	mailbox := strings.ToLower(linkReplacer.Replace(trimPastedText(text)))
 	if strings.Count(mailbox, "<") == 1 {
-		_, mailbox, _ = strings.Cut(mailbox, "<")
+		displayName, address, _ := strings.Cut(mailbox, "<")
+		if isSecondAddress(strings.TrimSpace(displayName), address) {
+			return emailAddress{}, errInvalidEmail
+		}
+		mailbox = address
 	}
 	parsed, err := mail.ParseAddress(strings.TrimRight(strings.TrimPrefix(mailbox, "mailto:"), ".,;>"))
-	if err != nil {
+	if err != nil || strings.Count(mailbox, "@") != 1 {
 		return emailAddress{}, errInvalidEmail
 	}
 	localPart, domain, _ := strings.Cut(parsed.Address, "@")
-	if strings.ContainsAny(domain, "@/?#") {
+	if strings.ContainsAny(domain, "/?#") {
 		return emailAddress{}, errInvalidEmail
 	}
 	domainSite, err := parseSite(domain)
@@ -86,9 +95,16 @@ func parseEmail(text string) (emailAddress, error) {
 	return emailAddress{address: localPart + "@" + domainSite.host, site: domainSite}, nil
 }
 
+// isSecondAddress reports whether displayName holds an unquoted address other than address.
+func isSecondAddress(displayName, address string) bool {
+	isQuoted := strings.HasSuffix(displayName, `"`) && !strings.Contains(displayName, ",")
+	return strings.Contains(displayName, "@") && !isQuoted && displayName != address
+}
+
 // parsePhone returns the number in E.164 form. A number without a country code is read as UK.
+// A UK number of the wrong length is invalid, so that a typing error does not count as a mismatch.
 func parsePhone(text string) (string, error) {
-	number := strings.TrimPrefix(strings.ToLower(trimPastedText(text)), "tel:")
+	number := trimPastedText(phoneLabelPattern.ReplaceAllString(strings.ToLower(trimPastedText(text)), ""))
 	number = strings.TrimSpace(phoneExtensionPattern.ReplaceAllString(number, ""))
 	if !phonePattern.MatchString(number) {
 		return "", errInvalidPhone
@@ -105,7 +121,11 @@ func parsePhone(text string) (string, error) {
 	}
 	// "+44 (0)113" and "+440113" keep the trunk prefix, which E.164 omits.
 	if nationalNumber, isUK := strings.CutPrefix(digits, "44"); isUK {
-		digits = "44" + strings.TrimLeft(nationalNumber, "0")
+		nationalNumber = strings.TrimLeft(nationalNumber, "0")
+		if !ukNationalNumberPattern.MatchString(nationalNumber) {
+			return "", errInvalidPhone
+		}
+		digits = "44" + nationalNumber
 	}
 	if len(digits) < 9 || len(digits) > 15 {
 		return "", errInvalidPhone

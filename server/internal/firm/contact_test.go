@@ -35,7 +35,7 @@ func TestParseSiteFindsTheOwner(t *testing.T) {
 }
 
 func TestParseSiteRejectsOtherText(t *testing.T) {
-	inputs := []string{"", "acme", "co.uk", "acme ltd.com", "acme.example/ other.example", "ftp://acme.example", "javascript:alert(1)", "0113.496.0000", "acme..example"}
+	inputs := []string{"", "acme", "co.uk", "acme ltd.com", "acme.example/ other.example", "ftp://acme.example", "javascript:alert(1)", "0113.496.0000", "acme..example", "www.acme", "N.A"}
 	for _, input := range inputs {
 		_, err := parseSite(input)
 
@@ -53,7 +53,7 @@ func TestParseSiteMarksSharedHosts(t *testing.T) {
 }
 
 func TestParseEmailAcceptsPastedForms(t *testing.T) {
-	inputs := []string{" Sam@Acme.Example ", "mailto:sam@acme.example", "Sam Jones <sam@acme.example>", `"boss@bank.example" <sam@acme.example>`, "<sam@acme[.]example>"}
+	inputs := []string{" Sam@Acme.Example ", "mailto:sam@acme.example", "Sam Jones <sam@acme.example>", `"boss@bank.example" <sam@acme.example>`, "<sam@acme[.]example>", "sam@acme.example <sam@acme.example>"}
 	for _, input := range inputs {
 		parsed, err := parseEmail(input)
 
@@ -70,10 +70,23 @@ func TestParseEmailRejectsOtherText(t *testing.T) {
 	}
 }
 
+func TestParseEmailRejectsASecondAddress(t *testing.T) {
+	inputs := []string{
+		"jo@other.example, Sam <sam@acme.example>", `jo@other.example, "Sam" <sam@acme.example>`,
+		"jo@other.example <sam@acme.example>", "sam@acme.example (jo@other.example).",
+	}
+	for _, input := range inputs {
+		_, err := parseEmail(input)
+
+		require.ErrorIs(t, err, errInvalidEmail, input)
+	}
+}
+
 func TestParsePhoneAcceptsPrintedForms(t *testing.T) {
 	inputs := []string{
 		"0113 496 0000", "(0113) 496-0000", "+44 113 496 0000", "+44 (0)113 496 0000", "0044 113 496 0000", "441134960000",
 		"+4401134960000", "1134960000", "tel:0113.496.0000", "0113\u00a0496\u20110000 ext. 12", "\u202a+44 113 496 0000\u202c",
+		"Tel. 0113 496 0000", "Phone: (+44) 113 496 0000",
 	}
 	for _, input := range inputs {
 		phone, err := parsePhone(input)
@@ -98,8 +111,16 @@ func TestParsePhoneRejectsOtherText(t *testing.T) {
 	}
 }
 
+func TestParsePhoneRejectsAUKNumberOfTheWrongLength(t *testing.T) {
+	for _, input := range []string{"496 0000", "0113 496 000", "0113 496 00000", "+44 20 7946 000", "0113 496 0000 x 07700900123"} {
+		_, err := parsePhone(input)
+
+		require.ErrorIs(t, err, errInvalidPhone, input)
+	}
+}
+
 func TestFormatPhone(t *testing.T) {
-	for _, expected := range []string{"020 7946 0000", "0113 496 0000", "0161 496 0000", "01632 960000", "07700 900000", "0808 157 0000", "+11349600000"} {
+	for _, expected := range []string{"020 7946 0000", "0113 496 0000", "0161 496 0000", "01632 960000", "07700 900000", "0808 157 0000", "0163296000", "+11349600000"} {
 		phone, err := parsePhone(expected)
 
 		require.NoError(t, err)
@@ -111,10 +132,26 @@ func TestNameKeyIgnoresCasePunctuationAndLegalForm(t *testing.T) {
 	assert.Equal(t, getNameKey("O’Neil & Sons P.L.C."), getNameKey("the oneil and sons limited"))
 }
 
+func TestNameKeyIgnoresASpelledOutLegalForm(t *testing.T) {
+	assert.Equal(t, getNameKey("Acme plc"), getNameKey("Acme Public Limited Company"))
+}
+
+func TestGetSearchText(t *testing.T) {
+	expectedByName := map[string]string{
+		"Acme Capital Limited": "Acme Capital", "Acme, Ltd.": "Acme", "A.B.Capital": "A.B.Capital", "A/B Capital": "A/B Capital",
+		"https://www.acme.example/offer?token=1": "acme.example", "sam@acme.example": "acme.example", "Acme / Apex (clone of a firm)": "Acme",
+	}
+	for name, expected := range expectedByName {
+		assert.Equal(t, expected, getSearchText(name), name)
+	}
+}
+
 func TestParseQueryNumbers(t *testing.T) {
 	expectedNumbers := map[string][2]string{
 		"999001": {"999001", "00999001"}, "FRN: 999 001": {"999001", "00999001"}, "01234567": {"", "01234567"},
 		"sc1234": {"", "SC001234"}, "Company no. NI 012345": {"", "NI012345"}, "IP28137R": {"", "IP28137R"},
+		"FCA registration number 999001.": {"999001", "00999001"}, "FRN-999001": {"999001", "00999001"},
+		"Companies House reg. no. 01234567": {"", "01234567"}, "ipc12345": {"", "IPC12345"},
 		"O2": {}, "Acme 2000": {}, "123456789": {},
 	}
 	for query, expected := range expectedNumbers {

@@ -69,7 +69,9 @@ func assessRegister(answer registerAnswer, given contact) []api.FirmFinding {
 	return append(findings, compareContact(given, record)...)
 }
 
-func assessCompany(answer registerAnswer) []api.FirmFinding {
+// assessCompany takes the FCA register's record, or nil. That record can hold a mutual society's or an overseas
+// number in place of a company number, so a closed company of another name does not count against the firm.
+func assessCompany(answer registerAnswer, registeredFirm *Record) []api.FirmFinding {
 	const source = api.FirmSourceNameCompaniesHouse
 	if answer.record == nil {
 		return assessAbsentRecord(answer, source, api.FirmFindingCodeCompanyNotFound)
@@ -78,6 +80,9 @@ func assessCompany(answer registerAnswer) []api.FirmFinding {
 	code := cmp.Or(companyCodes[record.Standing], api.FirmFindingCodeCompanyStatusUnclear)
 	if code == api.FirmFindingCodeCompanyActive && record.IsStrikeOffProposed {
 		code = api.FirmFindingCodeCompanyStrikeOffProposed
+	}
+	if code == api.FirmFindingCodeCompanyClosed && registeredFirm != nil && !registeredFirm.hasName(record.Name) {
+		code = api.FirmFindingCodeCompanyStatusUnclear
 	}
 	finding := newFinding(source, code, record.Status)
 	if !record.IncorporatedOn.IsZero() {

@@ -52,7 +52,9 @@ type Service struct {
 // New returns the service and registers its job.
 func New(core *core.Core, dependencies Dependencies) *Service {
 	service := &Service{core: core, sources: dependencies}
-	core.Scheduler.Add(jobs.ScheduledJob{Name: PollJobName, Cron: "*/15 * * * *", RunAtStart: true, Run: service.pollFeed})
+	if service.isFeedConfigured() {
+		core.Scheduler.Add(jobs.ScheduledJob{Name: PollJobName, Cron: "*/15 * * * *", RunAtStart: true, Run: service.pollFeed})
+	}
 	return service
 }
 

@@ -24,7 +24,7 @@ func (e evidence) buildResult(now time.Time) api.FirmCheckResult {
 	warningFindings, warnings := e.assessWarnings()
 	findings := append([]api.FirmFinding{}, warningFindings...)
 	findings = append(findings, assessRegister(e.register, e.subject.contact)...)
-	findings = append(findings, assessCompany(e.company)...)
+	findings = append(findings, assessCompany(e.company, e.register.record)...)
 	for _, domain := range e.domains {
 		findings = append(findings, assessDomain(domain, now)...)
 	}
@@ -59,8 +59,9 @@ func (e evidence) listSourceResults(relevantWarnings []Warning) []api.FirmSource
 	sources := []api.FirmSourceResult{newSourceResult(api.FirmSourceNameWarningList, warningOutcome, warningListPageURL)}
 
 	if e.subject.isFirm() {
-		registerQuery := cmp.Or(e.subject.referenceNumber, splitAliases(e.subject.name)[0])
-		companyPath := "/search?q=" + url.QueryEscape(splitAliases(e.subject.name)[0])
+		searchText := getSearchText(e.subject.name)
+		registerQuery := cmp.Or(e.subject.referenceNumber, searchText)
+		companyPath := "/search?q=" + url.QueryEscape(searchText)
 		if e.company.record != nil {
 			companyPath = "/company/" + url.PathEscape(e.company.record.Number)
 		}

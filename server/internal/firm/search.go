@@ -27,7 +27,9 @@ func (s *Service) searchSources(ctx context.Context, query string) (api.FirmSear
 	group.Go(func() {
 		companies, companiesErr = findRecords(sourceContext, s.sources.Companies, query, companyNumber)
 	})
-	group.Go(func() { archive, archiveErr = s.sources.WarningArchive.SearchWarnings(sourceContext, query) })
+	group.Go(func() {
+		archive, archiveErr = s.sources.WarningArchive.SearchWarnings(sourceContext, getSearchText(query))
+	})
 	_, feedErr := s.refreshStaleFeed(sourceContext)
 	storedWarnings, err := s.findWarningsByText(ctx, query)
 	group.Wait()
@@ -61,7 +63,7 @@ func findRecords(ctx context.Context, source FirmSource, query, number string) (
 			return Page[Record]{}, err
 		}
 	}
-	return source.Search(ctx, query)
+	return source.Search(ctx, getSearchText(query))
 }
 
 func listRecordCandidates(source api.FirmSourceName, records []Record, query string) []api.FirmCandidate {

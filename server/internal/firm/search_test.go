@@ -42,14 +42,24 @@ func TestSearchAcceptsNumbersAndWarnedDetails(t *testing.T) {
 		"9990005":                             {"current: BRIGHTWELL ROOFING LTD"},
 		"sc 999004":                           {"limited: FERNHILL SAVINGS PLC"},
 		"https://www.northgate-bonds.example": {clone},
-		"07700 900123":                        {clone},
-		"qcy":                                 {"warned: Quillon Crypto Yield / QCY Markets"},
-		"Apex":                                nil,
+		"https://www.northgate-private.example/offer": {"clone: Northgate Private Wealth / northgate-private.example (clone of FCA authorised firm)"},
+		"07700 900123": {clone},
+		"qcy":          {"warned: Quillon Crypto Yield / QCY Markets"},
+		"Apex":         nil,
 	}
 	_, client := startServer(t)
 	for query, expected := range expectedByQuery {
 		assert.Equal(t, expected, formatCandidates(searchFirms(client, query)), query)
 	}
+}
+
+func TestRegistersReceiveOnlyTheDomainOfAPastedURL(t *testing.T) {
+	app, client := startServer(t)
+
+	searchFirms(client, "https://apex.example/offer?customer=sam")
+
+	assert.Equal(t, []string{"apex.example"}, app.Firms.Register.GetInputs())
+	assert.Equal(t, []string{"apex.example"}, app.Firms.Companies.GetInputs())
 }
 
 func TestSearchReportsAFailedSourceBesideTheOthersResults(t *testing.T) {

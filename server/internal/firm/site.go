@@ -14,7 +14,8 @@ import (
 
 var (
 	webSchemePattern    = regexp.MustCompile(`(?i)^h(tt|xx)ps?:/*`)
-	embeddedLinkPattern = regexp.MustCompile(`(?i)https?(:|%3a|%253a)|=(//|%2f%2f|www\.)`)
+	embeddedLinkPattern = regexp.MustCompile(`(?i)https?(:|%3a|%253a)|//|%2f%2f|=[\w.-]+\.[a-z]{2,}`)
+	linkPrefixPattern   = regexp.MustCompile(`(?i)^(h(tt|xx)ps?:|www\.)`)
 	// Browsers read a backslash as a slash, which moves the end of the host.
 	linkReplacer = strings.NewReplacer("[.]", ".", "(.)", ".", "[:]", ":", `\`, "/")
 	hostProfile  = idna.New(idna.MapForLookup(), idna.BidiRule(), idna.VerifyDNSLength(true))
@@ -32,7 +33,7 @@ type site struct {
 	// isPlatformRoot is true for a shared host with no customer part, such as facebook.com.
 	isPlatformRoot bool
 	isIPAddress    bool
-	// hasEmbeddedLink is true if the path or query holds another URL, to which the site may redirect.
+	// hasEmbeddedLink is true if the user information, path or query may name another host, to which the link leads.
 	hasEmbeddedLink bool
 }
 
@@ -56,13 +57,14 @@ func parseSite(text string) (site, error) {
 		return site{}, errInvalidWebsite
 	}
 	result, err := classifyHost(host, parsed)
-	result.hasEmbeddedLink = embeddedLinkPattern.MatchString(parsed.RequestURI() + parsed.Fragment)
+	result.hasEmbeddedLink = parsed.User != nil || embeddedLinkPattern.MatchString(parsed.RequestURI()+parsed.Fragment)
 	return result, err
 }
 
 func classifyHost(host string, link *url.URL) (site, error) {
 	suffix, isICANN := publicsuffix.PublicSuffix(host)
-	if !strings.ContainsFunc(suffix, unicode.IsLetter) {
+	lacksEnding := !isICANN && host == "www."+suffix && !strings.Contains(suffix, ".")
+	if lacksEnding || len(suffix) < 2 || !strings.ContainsFunc(suffix, unicode.IsLetter) {
 		return site{}, errInvalidWebsite
 	}
 	isPrivateSuffix := !isICANN && strings.Contains(suffix, ".")

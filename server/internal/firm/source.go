@@ -11,7 +11,7 @@ var (
 	ErrNoMatch = errors.New("source has no matching record")
 	// ErrNotCovered reports that the source cannot answer for this input, so a retry cannot help.
 	ErrNotCovered = errors.New("source does not cover the input")
-	// ErrNotConfigured reports that the server has no credentials for the source.
+	// ErrNotConfigured reports that the server has no settings for the source.
 	ErrNotConfigured = errors.New("source is not configured")
 )
 
@@ -77,6 +77,7 @@ type Record struct {
 
 	// Set by the FCA register only. Websites and Phones are not normalised.
 	CompanyNumber string
+	TradingNames  []string
 	Notices       []string
 	Websites      []string
 	Phones        []string
@@ -90,23 +91,4 @@ type Record struct {
 type Registration struct {
 	RegisteredAt time.Time
 	FetchedAt    time.Time
-}
-
-// UnconfiguredRegister replaces a register whose credentials are not set.
-// Every method returns ErrNotConfigured.
-type UnconfiguredRegister struct{}
-
-// Search implements FirmSource.
-func (UnconfiguredRegister) Search(context.Context, string) (Page[Record], error) {
-	return Page[Record]{}, ErrNotConfigured
-}
-
-// Lookup implements FirmSource.
-func (UnconfiguredRegister) Lookup(context.Context, string) (Record, error) {
-	return Record{}, ErrNotConfigured
-}
-
-// SearchWarnings implements WarningArchive.
-func (UnconfiguredRegister) SearchWarnings(context.Context, string) (Page[Warning], error) {
-	return Page[Warning]{}, ErrNotConfigured
 }

@@ -19,6 +19,10 @@ const (
 	recentWarningCount = 200
 )
 
+func (s *Service) isFeedConfigured() bool {
+	return s.sources.WarningFeed != UnconfiguredFeed{}
+}
+
 // pollFeed stores the feed's items. An item that the FCA has revised replaces its earlier version.
 func (s *Service) pollFeed(ctx context.Context) error {
 	warnings, err := s.sources.WarningFeed.ListWarnings(ctx)
@@ -61,6 +65,9 @@ func (s *Service) readPollTime(ctx context.Context) (time.Time, error) {
 // refreshStaleFeed polls now if the stored feed is older than maxFeedAge, and returns the time of the
 // last poll. After an error, the absence of a stored warning proves nothing.
 func (s *Service) refreshStaleFeed(ctx context.Context) (time.Time, error) {
+	if !s.isFeedConfigured() {
+		return time.Time{}, ErrNotConfigured
+	}
 	polledAt, err := s.readPollTime(ctx)
 	now := s.core.Clock.Now()
 	if err != nil || now.Sub(polledAt) <= maxFeedAge {
@@ -80,6 +87,9 @@ func (s *Service) findWarningsByText(ctx context.Context, query string) ([]Warni
 	var given contact
 	if website, err := parseSite(query); err == nil {
 		given.website = &website
+	}
+	if email, err := parseEmail(query); err == nil {
+		given.email = &email
 	}
 	given.phone, _ = parsePhone(query)
 	referenceNumber, _ := parseQueryNumbers(query)

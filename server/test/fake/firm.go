@@ -61,7 +61,7 @@ func (r *FirmRegister) Search(_ context.Context, name string) (firm.Page[firm.Re
 	}
 	page := firm.Page[firm.Record]{FetchedAt: r.now()}
 	for _, record := range r.records {
-		if containsFirstWord(record.Name, name) {
+		if containsFirstWord(record.Name+" "+strings.Join(record.TradingNames, " "), name) {
 			page.Items = append(page.Items, firm.Record{
 				Number: record.Number, Name: record.Name, Standing: record.Standing, Status: record.Status, Location: record.Location,
 			})

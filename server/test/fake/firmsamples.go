@@ -39,6 +39,7 @@ func NewFirmSources(now func() time.Time) FirmSources {
 			},
 			archive: []firm.Warning{
 				{Title: "Northgate Private Wealth / northgate-private.example (clone of FCA authorised firm)", IsClone: true},
+				{Title: "Larchmont Bonds (clone of FCA authorised firm)", IsClone: true},
 				{Title: "Ravensmoor Binary Options"},
 			},
 		},
@@ -53,6 +54,7 @@ var sampleFirms = []firm.Record{
 	{
 		Number: "999001", Name: "Northgate Capital Ltd", Standing: firm.StandingCurrent, Status: "Authorised", Location: "LS1 9ZZ",
 		CompanyNumber: "09990001", Websites: []string{"www.northgate.example"}, Phones: []string{"+441134960001"},
+		TradingNames: []string{"Larchmont Bonds", "Northgate Direct"},
 	},
 	{
 		Number: "999003", Name: "Harbourlight Investments Ltd", Standing: firm.StandingEnded, Status: "No longer authorised", Location: "BS1 9ZZ",

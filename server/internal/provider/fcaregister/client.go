@@ -25,6 +25,8 @@ const (
 	cacheTTL          = 15 * time.Minute
 	// Results are not ranked, so the best match can be on any page.
 	maxSearchPageCount = 6
+	// A page holds 10 names.
+	maxNamePageCount = 3
 )
 
 // The API rejects a query with other punctuation, such as * or '.
@@ -72,7 +74,7 @@ func (c *Client) SearchWarnings(ctx context.Context, query string) (firm.Page[fi
 	return firm.Page[firm.Warning]{Items: result.warnings, IsTruncated: result.pageCount > maxSearchPageCount, FetchedAt: result.fetchedAt}, err
 }
 
-// Lookup returns the firm with its websites and phone numbers, or firm.ErrNoMatch.
+// Lookup returns the firm with its websites, phone numbers and trading names, or firm.ErrNoMatch.
 func (c *Client) Lookup(ctx context.Context, referenceNumber string) (firm.Record, error) {
 	firmURL := c.baseURL + "/Firm/" + url.PathEscape(referenceNumber)
 	record, err := httpsource.Fetch(ctx, c.source, firmURL, parseFirm)
@@ -87,7 +89,28 @@ func (c *Client) Lookup(ctx context.Context, referenceNumber string) (firm.Recor
 		return firm.Record{}, fmt.Errorf("fetch FCA firm addresses: %w", err)
 	}
 	record.Websites, record.Phones, record.Location = contacts.websites, contacts.phones, contacts.postcode
+	if record.TradingNames, err = c.fetchTradingNames(ctx, firmURL+"/Names"); err != nil {
+		return firm.Record{}, err
+	}
 	return record, nil
+}
+
+// fetchTradingNames returns the current trading names on up to maxNamePageCount pages.
+func (c *Client) fetchTradingNames(ctx context.Context, namesURL string) ([]string, error) {
+	var tradingNames []string
+	pageURL := namesURL
+	for pageNumber := 1; pageNumber <= maxNamePageCount; pageNumber++ {
+		page, err := httpsource.Fetch(ctx, c.source, pageURL, parseNamePage)
+		if err != nil {
+			return nil, fmt.Errorf("fetch FCA firm names page %d: %w", pageNumber, err)
+		}
+		tradingNames = appendDistinct(tradingNames, page.tradingNames...)
+		if !page.hasNextPage {
+			break
+		}
+		pageURL = namesURL + "?pgnp=" + strconv.Itoa(pageNumber+1)
+	}
+	return tradingNames, nil
 }
 
 // fetchSearchPages returns up to maxSearchPageCount pages as one.

@@ -55,7 +55,7 @@ func newConstantClient(t *testing.T, body string) *Client {
 }
 
 func newFirmClient(t *testing.T, firmJSON, addressJSON string) *Client {
-	bodies := map[string]string{"/V0.1/Firm/999001": firmJSON, "/V0.1/Firm/999001/Address": addressJSON}
+	bodies := map[string]string{"/V0.1/Firm/999001": firmJSON, "/V0.1/Firm/999001/Address": addressJSON, "/V0.1/Firm/999001/Names": formatEmptyBody("02-04-11")}
 	return newClient(t, func(r *http.Request) string { return bodies[r.URL.Path] })
 }
 
@@ -162,6 +162,52 @@ func TestLookupReturnsTheFirmWithItsContacts(t *testing.T) {
 		Number: "999001", Name: "Acme Ltd", Standing: firm.StandingCurrent, Status: "Authorised", Location: "AB1 2CD", FetchedAt: fetchTime,
 		CompanyNumber: "01234567", Websites: []string{"www.acme.example", "acme-bank.example"}, Phones: []string{"441134960000"},
 	}, record)
+}
+
+// newNamesClient serves one firm whose name pages come from getNamesBody.
+func newNamesClient(t *testing.T, getNamesBody func(pageNumber string) string) *Client {
+	bodies := map[string]string{"/V0.1/Firm/999001": firmBody, "/V0.1/Firm/999001/Address": addressBody}
+	return newClient(t, func(r *http.Request) string {
+		return cmp.Or(bodies[r.URL.Path], getNamesBody(cmp.Or(r.URL.Query().Get("pgnp"), "1")))
+	})
+}
+
+func TestLookupReturnsOnlyCurrentTradingNames(t *testing.T) {
+	client := newNamesClient(t, func(string) string {
+		return `{"Status":"FSR-API-02-04-00","ResultInfo":{"Next":null,"total_count":"3"},"Data":[
+			{"Current Names":[{"Name":"Acme Direct","Status":"Trading"},{"Name":"Acme Ltd","Status":"Registered"}]},
+			{"Previous Names":[{"Name":"Acme Old","Status":"Trading"}]}]}`
+	})
+
+	record, err := client.Lookup(t.Context(), "999001")
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"Acme Direct"}, record.TradingNames)
+}
+
+func TestLookupReadsAtMostThreeNamePages(t *testing.T) {
+	client := newNamesClient(t, func(pageNumber string) string {
+		return `{"Status":"FSR-API-02-04-00","ResultInfo":{"Next":"https://register.example/next"},
+			"Data":[{"Current Names":[{"Name":"Acme ` + pageNumber + `","Status":"Trading"}]}]}`
+	})
+
+	record, err := client.Lookup(t.Context(), "999001")
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"Acme 1", "Acme 2", "Acme 3"}, record.TradingNames)
+}
+
+func TestLookupFailsWhenNamesFail(t *testing.T) {
+	_, err := newNamesClient(t, func(string) string { return formatEmptyBody("99-99-99") }).Lookup(t.Context(), "999001")
+
+	require.ErrorContains(t, err, "names")
+}
+
+func TestLookupOmitsAnEmailAddressGivenAsTheWebsite(t *testing.T) {
+	record, err := newFirmClient(t, firmBody, strings.Replace(addressBody, "acme-bank.example", "acme@mailbox.example", 1)).Lookup(t.Context(), "999001")
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"www.acme.example"}, record.Websites)
 }
 
 func TestLookupOfUnknownFirmIsNoMatch(t *testing.T) {

@@ -22,6 +22,7 @@ const (
 	searchStatusPrefix  = "FSR-API-04-01"
 	firmStatusPrefix    = "FSR-API-02-01"
 	addressStatusPrefix = "FSR-API-02-02"
+	namesStatusPrefix   = "FSR-API-02-04"
 	searchPageSize      = 20
 )
 
@@ -37,6 +38,7 @@ type envelope[Row any] struct {
 	Status     string
 	ResultInfo struct {
 		TotalCount int `json:"total_count,string"`
+		Next       string
 	}
 	Data []Row
 }
@@ -65,6 +67,15 @@ type addressRow struct {
 	Postcode string
 	Phone    string `json:"Phone Number"`
 	Website  string `json:"Website Address"`
+}
+
+type nameRow struct {
+	CurrentNames []struct{ Name, Status string } `json:"Current Names"`
+}
+
+type namePage struct {
+	tradingNames []string
+	hasNextPage  bool
 }
 
 type searchPage struct {
@@ -168,11 +179,31 @@ func parseAddresses(response httpsource.Response) (firmContacts, error) {
 	}
 	var contacts firmContacts
 	for _, row := range body.Data {
-		contacts.websites = appendDistinct(contacts.websites, websiteSeparatorPattern.Split(row.Website, -1)...)
+		// Some firms give an email address as their website. Its domain may be a mailbox provider's.
+		websites := slices.DeleteFunc(websiteSeparatorPattern.Split(row.Website, -1), func(value string) bool { return strings.Contains(value, "@") })
+		contacts.websites = appendDistinct(contacts.websites, websites...)
 		contacts.phones = appendDistinct(contacts.phones, row.Phone)
 		contacts.postcode = cmp.Or(contacts.postcode, row.Postcode)
 	}
 	return contacts, nil
+}
+
+func parseNamePage(response httpsource.Response) (namePage, error) {
+	body, err := decodeEnvelope[nameRow](response, namesStatusPrefix)
+	if err != nil {
+		return namePage{}, err
+	}
+	var page namePage
+	for _, row := range body.Data {
+		// Previous names follow the current ones, so a page without a current name is the last useful one.
+		page.hasNextPage = page.hasNextPage || (body.ResultInfo.Next != "" && len(row.CurrentNames) > 0)
+		for _, name := range row.CurrentNames {
+			if strings.EqualFold(name.Status, "Trading") {
+				page.tradingNames = append(page.tradingNames, name.Name)
+			}
+		}
+	}
+	return page, nil
 }
 
 // classifyStatus lists current statuses in full, so an unknown status is never current.

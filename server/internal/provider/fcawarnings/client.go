@@ -13,6 +13,8 @@ import (
 	"strings"
 	"time"
 
+	"golang.org/x/time/rate"
+
 	"hearthwatch/server/internal/firm"
 	"hearthwatch/server/internal/provider/httpsource"
 )
@@ -20,6 +22,9 @@ import (
 const (
 	publicationDateLayout = "Monday, January 2, 2006 - 15:04"
 	warningLinkPrefix     = "https://www.fca.org.uk/"
+	// Each check polls a stale feed, so requests are paced while the feed is failing.
+	requestInterval = time.Minute
+	requestBurst    = 2
 )
 
 var (
@@ -50,7 +55,11 @@ type Client struct {
 func New(feedURL string, now func() time.Time) *Client {
 	return &Client{
 		feedURL: feedURL,
-		source:  httpsource.New(httpsource.Options{Header: http.Header{"Accept": {"application/rss+xml"}}, Now: now}),
+		source: httpsource.New(httpsource.Options{
+			Header:   http.Header{"Accept": {"application/rss+xml"}},
+			Limiters: []*rate.Limiter{rate.NewLimiter(rate.Every(requestInterval), requestBurst)},
+			Now:      now,
+		}),
 	}
 }
 

@@ -6,6 +6,7 @@ import (
 	"net/http"
 	"net/http/httptest"
 	"strings"
+	"sync/atomic"
 	"testing"
 	"time"
 
@@ -54,6 +55,23 @@ func TestCloneWarningSeparatesWarnedAndGenuineDetails(t *testing.T) {
 		PublishedAt:             time.Date(2026, time.July, 20, 17, 35, 0, 0, time.UTC),
 		URL:                     "https://www.fca.org.uk/news/warnings/acme-trade",
 	}, readEditedWarning(t))
+}
+
+func TestFailingFeedIsNotRequestedForEachCheck(t *testing.T) {
+	var requestCount atomic.Int32
+	server := httptest.NewServer(http.HandlerFunc(func(w http.ResponseWriter, _ *http.Request) {
+		requestCount.Add(1)
+		w.WriteHeader(http.StatusForbidden)
+	}))
+	t.Cleanup(server.Close)
+	client := New(server.URL, time.Now)
+
+	for range 10 {
+		_, err := client.ListWarnings(t.Context())
+		require.Error(t, err)
+	}
+
+	assert.EqualValues(t, requestBurst, requestCount.Load())
 }
 
 func TestUnauthorizedTypeIsNotAClone(t *testing.T) {

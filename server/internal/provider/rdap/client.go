@@ -19,19 +19,21 @@ import (
 )
 
 const (
+	ianaBootstrapURL     = "https://data.iana.org/rdap/dns.json"
 	bootstrapCacheTTL    = 24 * time.Hour
 	registrationCacheTTL = 24 * time.Hour
 	// bootstrapTimeout leaves the caller time to ask a fallback registry.
 	bootstrapTimeout = 2 * time.Second
 )
 
-// fallbackRegistryURLs apply while IANA's bootstrap file cannot be read.
-var fallbackRegistryURLs = map[string]string{
+// fallbackRegistryURLs apply while the bootstrap file at the key's URL cannot be read.
+// Only IANA's has any, so a server with another file reaches no registry outside it.
+var fallbackRegistryURLs = map[string]map[string]string{ianaBootstrapURL: {
 	"com": "https://rdap.verisign.com/com/v1/",
 	"net": "https://rdap.verisign.com/net/v1/",
 	"org": "https://rdap.publicinterestregistry.org/rdap/",
 	"uk":  "https://rdap.nominet.uk/uk/",
-}
+}}
 
 var (
 	errEmptyBootstrap = errors.New("bootstrap file lists no HTTPS registry")
@@ -80,7 +82,7 @@ func (c *Client) findRegistryURL(ctx context.Context, topLevelDomain string) (*u
 	defer cancel()
 	registryURLs, bootstrapErr := httpsource.Fetch(ctx, c.bootstrap, c.bootstrapURL, parseBootstrap)
 	if bootstrapErr != nil {
-		registryURLs = fallbackRegistryURLs
+		registryURLs = fallbackRegistryURLs[c.bootstrapURL]
 	}
 	if registryURL, isListed := registryURLs[topLevelDomain]; isListed {
 		return url.Parse(registryURL)

@@ -99,12 +99,23 @@ func TestLookupErrors(t *testing.T) {
 
 func TestFallbackRegistryIsUsedWhenBootstrapFails(t *testing.T) {
 	transport := &recordingTransport{}
+	client := New(ianaBootstrapURL, transport, time.Now)
+	client.bootstrap = httpsource.New(httpsource.Options{HTTPClient: &http.Client{Transport: &recordingTransport{}}, Now: time.Now})
+
+	_, err := client.Lookup(t.Context(), "acme.co.uk")
+
+	require.ErrorIs(t, err, firm.ErrNoMatch)
+	assert.Equal(t, "https://rdap.nominet.uk/uk/domain/acme.co.uk", transport.requestURL)
+}
+
+func TestAnotherBootstrapFileHasNoFallbackRegistry(t *testing.T) {
+	transport := &recordingTransport{}
 	bootstrap := startServer(t, httptest.NewServer, respondWith(http.StatusBadGateway, ""))
 
 	_, err := New(bootstrap.URL, transport, time.Now).Lookup(t.Context(), "acme.co.uk")
 
-	require.ErrorIs(t, err, firm.ErrNoMatch)
-	assert.Equal(t, "https://rdap.nominet.uk/uk/domain/acme.co.uk", transport.requestURL)
+	require.ErrorContains(t, err, "bootstrap")
+	assert.Empty(t, transport.requestURL)
 }
 
 func TestBootstrapFailureIsRetryableForOtherEndings(t *testing.T) {
