@@ -22,6 +22,7 @@ CREATE TABLE watched_emails (
     address              text NOT NULL,
     address_hmac         bytea NOT NULL,
     verified             boolean NOT NULL,
+    free_check_used      boolean NOT NULL DEFAULT false,
     verification_sent_at timestamptz,
     stopped_at           timestamptz,
     last_checked_at      timestamptz,

@@ -6,7 +6,6 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
-	"github.com/oapi-codegen/runtime/types"
 	"gorm.io/gorm"
 
 	"hearthwatch/server/internal/api"
@@ -80,63 +79,33 @@ func updateAlerts(db *gorm.DB, userID uuid.UUID, alertIDs []uuid.UUID, column st
 type AlertList struct {
 	Visible []api.Alert
 	Deleted []api.Alert
-	// Breaches holds each breach that a visible alert names, once.
-	Breaches []api.Breach
 	// CountByEmail includes deleted alerts.
 	CountByEmail map[uuid.UUID]int
 }
 
-// ListAlerts returns userID's alerts and their breaches in one query.
+// ListAlerts returns userID's alerts in one query.
 func ListAlerts(db *gorm.DB, userID uuid.UUID) (AlertList, error) {
 	var rows []struct {
-		model.Alert
-		model.Breach
-		ProfileID uuid.UUID
+		api.Alert
+		IsDeleted bool
 	}
 	err := db.Raw(`
-		SELECT alerts.*, breaches.*, emails.profile_id
-		FROM watched_emails emails
-		JOIN alerts ON alerts.email_id = emails.id
-		JOIN breaches ON breaches.name = alerts.breach_name
+		SELECT alerts.id, email_id, profile_id, breach_name, state, alerts.created_at, deleted_at IS NOT NULL AS is_deleted
+		FROM watched_emails emails JOIN alerts ON alerts.email_id = emails.id
 		WHERE emails.user_id = ?
-		ORDER BY alerts.created_at DESC, breaches.added_date DESC, alerts.id`, userID).Find(&rows).Error
+		ORDER BY alerts.created_at DESC, breach_name`, userID).Find(&rows).Error
 	if err != nil {
 		return AlertList{}, fmt.Errorf("list alerts of user %s: %w", userID, err)
 	}
 
-	list := AlertList{Visible: []api.Alert{}, Deleted: []api.Alert{}, Breaches: []api.Breach{}, CountByEmail: map[uuid.UUID]int{}}
-	isListed := map[string]bool{}
+	list := AlertList{Visible: []api.Alert{}, Deleted: []api.Alert{}, CountByEmail: map[uuid.UUID]int{}}
 	for _, row := range rows {
 		list.CountByEmail[row.EmailID]++
-		alert := api.Alert{ID: row.ID, ProfileID: row.ProfileID, EmailID: row.EmailID, BreachName: row.Name, State: row.State, CreatedAt: row.CreatedAt}
-		if row.DeletedAt != nil {
-			list.Deleted = append(list.Deleted, alert)
-			continue
-		}
-		list.Visible = append(list.Visible, alert)
-		if !isListed[row.Name] {
-			isListed[row.Name] = true
-			list.Breaches = append(list.Breaches, toAPIBreach(row.Breach))
+		if row.IsDeleted {
+			list.Deleted = append(list.Deleted, row.Alert)
+		} else {
+			list.Visible = append(list.Visible, row.Alert)
 		}
 	}
 	return list, nil
-}
-
-func toAPIBreach(breach model.Breach) api.Breach {
-	return api.Breach{
-		Name:         breach.Name,
-		Title:        breach.Title,
-		Domain:       breach.Domain,
-		BreachDate:   types.Date{Time: breach.BreachDate},
-		AddedDate:    breach.AddedDate,
-		AccountCount: breach.AccountCount,
-		Description:  breach.Description,
-		Attribution:  breach.Attribution,
-		DataClasses:  breach.DataClasses,
-		IsVerified:   breach.IsVerified,
-		IsFabricated: breach.IsFabricated,
-		IsSpamList:   breach.IsSpamList,
-		IsMalware:    breach.IsMalware,
-		IsStealerLog: breach.IsStealerLog,
-	}
 }

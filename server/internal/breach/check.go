@@ -89,7 +89,10 @@ func consumeFreeCheck(tx *gorm.DB, email model.WatchedEmail, now time.Time) erro
 	if err := requireFreeCheck(tx, email, now); err != nil {
 		return err
 	}
-	return tx.Create(&model.FreeCheck{UserID: email.UserID, AddressHMAC: email.AddressHMAC}).Error
+	if err := tx.Create(&model.FreeCheck{UserID: email.UserID, AddressHMAC: email.AddressHMAC}).Error; err != nil {
+		return err
+	}
+	return tx.Model(&email).Update("free_check_used", true).Error
 }
 
 // requireFreeCheck returns a problem if email's free check is used, or its user has reached the quota.

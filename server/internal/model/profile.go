@@ -28,9 +28,11 @@ type WatchedEmail struct {
 	UserID    uuid.UUID
 	ProfileID uuid.UUID
 	Address   string
-	// AddressHMAC joins the row to its FreeCheck.
-	AddressHMAC        []byte
-	Verified           bool
+	// AddressHMAC identifies the row's FreeCheck.
+	AddressHMAC []byte
+	Verified    bool
+	// FreeCheckUsed is whether that FreeCheck exists, copied here for the overview.
+	FreeCheckUsed      bool
 	VerificationSentAt *time.Time
 	// StoppedAt is when the address's owner stopped Watch.
 	StoppedAt *time.Time

@@ -48,6 +48,11 @@ func (s *Service) AddEmail(ctx context.Context, request api.AddEmailRequestObjec
 		if err := checkNewEmail(tx, email); err != nil {
 			return err
 		}
+		err := tx.Raw("SELECT EXISTS (SELECT FROM free_checks WHERE user_id = ? AND address_hmac = ?)", user.ID, email.AddressHMAC).
+			Scan(&email.FreeCheckUsed).Error
+		if err != nil {
+			return err
+		}
 		return tx.Create(&email).Error
 	})
 	if err != nil {

@@ -22,7 +22,6 @@ type Details struct {
 // detailsRow is one email with its profile. EmailID is nil for a profile without emails.
 type detailsRow struct {
 	model.Profile
-	Coverage           subscription.Coverage
 	EmailID            *uuid.UUID
 	Address            string
 	Verified           bool
@@ -33,18 +32,16 @@ type detailsRow struct {
 }
 
 // List returns userID's profiles in one query: their own first, and then the oldest first.
-func List(db *gorm.DB, userID uuid.UUID, now time.Time) ([]Details, error) {
+// plan is subscription.GetSummary's result for userID.
+func List(db *gorm.DB, userID uuid.UUID, plan *api.Subscription) ([]Details, error) {
 	var rows []detailsRow
 	err := db.Raw(`
-		SELECT profiles.*, ? AS coverage, emails.id AS email_id, emails.address, emails.verified,
-			emails.verification_sent_at, emails.stopped_at, emails.last_checked_at,
-			free_checks.user_id IS NOT NULL AS free_check_used
+		SELECT profiles.*, emails.id AS email_id, emails.address, emails.verified,
+			emails.verification_sent_at, emails.stopped_at, emails.last_checked_at, emails.free_check_used
 		FROM profiles
 		LEFT JOIN watched_emails emails ON emails.profile_id = profiles.id
-		LEFT JOIN free_checks ON free_checks.user_id = emails.user_id AND free_checks.address_hmac = emails.address_hmac
 		WHERE profiles.user_id = ?
-		ORDER BY profiles.managed, profiles.created_at, profiles.id, emails.created_at`,
-		subscription.SelectCoverage(now), userID).Find(&rows).Error
+		ORDER BY profiles.managed, profiles.created_at, profiles.id, emails.created_at`, userID).Find(&rows).Error
 	if err != nil {
 		return nil, fmt.Errorf("list profiles of user %s: %w", userID, err)
 	}
@@ -52,7 +49,7 @@ func List(db *gorm.DB, userID uuid.UUID, now time.Time) ([]Details, error) {
 	var profiles []Details
 	for index, row := range rows {
 		if index == 0 || row.ID != rows[index-1].ID {
-			profiles = append(profiles, Details{Profile: row.Profile, Coverage: row.Coverage, Emails: []api.Email{}})
+			profiles = append(profiles, Details{Profile: row.Profile, Coverage: subscription.GetProfileCoverage(plan, row.Profile), Emails: []api.Email{}})
 		}
 		if row.EmailID != nil {
 			profile := &profiles[len(profiles)-1]
@@ -64,7 +61,7 @@ func List(db *gorm.DB, userID uuid.UUID, now time.Time) ([]Details, error) {
 				StoppedAt:          row.StoppedAt,
 				LastCheckedAt:      row.LastCheckedAt,
 				FreeCheckUsed:      row.FreeCheckUsed,
-				CanCheck:           !row.FreeCheckUsed || row.Coverage == subscription.Covered,
+				CanCheck:           !row.FreeCheckUsed || profile.Coverage == subscription.Covered,
 			})
 		}
 	}

@@ -3,6 +3,7 @@ package subscription
 import (
 	"fmt"
 	"net/http"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -39,30 +40,43 @@ func (c Coverage) Require() error {
 	}
 }
 
-// SelectCoverage returns an SQL expression for the Coverage at now of the enclosing query's `profiles` row.
-// It is the one definition of coverage. A managed profile without a seat gets its reason from its user's seat.
-func SelectCoverage(now time.Time) clause.Expr {
-	return gorm.Expr(`COALESCE((
-		SELECT CASE
-			WHEN subscriptions.access_ends_at <= ? THEN 'planExpired'
-			WHEN profiles.managed AND seat.profile_id IS NULL THEN 'noSeat'
-			WHEN seat.seat_rank > subscriptions.seat_count THEN 'overSeatLimit'
-			ELSE 'covered'
-		END
-		FROM ranked_memberships seat JOIN subscriptions ON subscriptions.id = seat.subscription_id
-		WHERE seat.user_id = profiles.user_id AND (seat.profile_id = profiles.id OR seat.profile_id IS NULL)
-		ORDER BY seat.profile_id NULLS LAST LIMIT 1
-	), 'noPlan')`, now)
+// GetProfileCoverage returns the Coverage of profile, where plan is GetSummary's result for the profile's user.
+func GetProfileCoverage(plan *api.Subscription, profile model.Profile) Coverage {
+	if plan == nil {
+		return Coverage(api.WatchReasonNoPlan)
+	}
+	seatIndex := slices.IndexFunc(plan.Seats, func(seat api.Seat) bool { return seat.ProfileID != nil && *seat.ProfileID == profile.ID })
+	switch {
+	case plan.Status == api.SubscriptionStatusExpired:
+		return Coverage(api.WatchReasonPlanExpired)
+	case seatIndex < 0:
+		return Coverage(api.WatchReasonNoSeat)
+	case !plan.Seats[seatIndex].IsWithinLimit:
+		return Coverage(api.WatchReasonOverSeatLimit)
+	default:
+		return Covered
+	}
+}
+
+// SelectCovered is GetProfileCoverage for queries across users: an SQL condition that is true
+// when the enclosing query's `profiles` row is Covered at now.
+func SelectCovered(now time.Time) clause.Expr {
+	return gorm.Expr(`EXISTS (
+		SELECT FROM ranked_memberships seat JOIN subscriptions ON subscriptions.id = seat.subscription_id
+		WHERE seat.user_id = profiles.user_id
+			AND (seat.profile_id = profiles.id OR (seat.profile_id IS NULL AND NOT profiles.managed))
+			AND seat.seat_rank <= subscriptions.seat_count AND subscriptions.access_ends_at > ?
+	)`, now)
 }
 
 // GetCoverage returns the Coverage of profileID at now.
 func GetCoverage(db *gorm.DB, profileID uuid.UUID, now time.Time) (Coverage, error) {
-	var row struct{ Coverage Coverage }
-	err := db.Model(&model.Profile{}).Select("? AS coverage", SelectCoverage(now)).Where("id = ?", profileID).Take(&row).Error
-	if err != nil {
-		return "", fmt.Errorf("read coverage of profile %s: %w", profileID, err)
+	var profile model.Profile
+	if err := db.Take(&profile, "id = ?", profileID).Error; err != nil {
+		return "", fmt.Errorf("read profile %s: %w", profileID, err)
 	}
-	return row.Coverage, nil
+	plan, err := GetSummary(db, profile.UserID, now)
+	return GetProfileCoverage(plan, profile), err
 }
 
 // HasOwnSeat reports whether userID has a seat on any plan, active or not.

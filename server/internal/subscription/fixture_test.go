@@ -87,6 +87,11 @@ func (f fixture) getCoverage(profileID uuid.UUID) subscription.Coverage {
 	f.t.Helper()
 	coverage, err := subscription.GetCoverage(f.DB, profileID, f.Clock.Now())
 	require.NoError(f.t, err)
+
+	var coveredCount int64
+	err = f.DB.Table("profiles").Where("id = ?", profileID).Where(subscription.SelectCovered(f.Clock.Now())).Count(&coveredCount).Error
+	require.NoError(f.t, err)
+	require.Equal(f.t, coverage == subscription.Covered, coveredCount == 1, "SelectCovered disagrees with coverage %q", coverage)
 	return coverage
 }
 

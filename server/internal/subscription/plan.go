@@ -15,7 +15,7 @@ import (
 )
 
 // updateSubscription derives the plan of userID, who is locked, from their best purchase.
-// A lapse or a downgrade changes no seat: SelectCoverage applies the limit and the end date.
+// A lapse or a downgrade changes no seat: coverage applies the limit and the end date.
 func updateSubscription(tx *gorm.DB, userID uuid.UUID, now time.Time) error {
 	var purchases []model.StorePurchase
 	if err := tx.Find(&purchases, "user_id = ?", userID).Error; err != nil {

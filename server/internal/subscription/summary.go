@@ -21,7 +21,6 @@ type summaryRow struct {
 	SeatUserID      uuid.UUID
 	Role            api.SeatRole
 	JoinedAt        time.Time
-	SeatRank        int
 	ProfileID       *uuid.UUID
 	DisplayName     *string
 	// KeyVersion is 0 until the organiser has created a household key.
@@ -42,17 +41,17 @@ func GetSummaryAndKey(db *gorm.DB, userID uuid.UUID, now time.Time) (*api.Subscr
 		SELECT purchase.store, purchase.tier, purchase.period, purchase.status, purchase.period_end, purchase.is_sandbox,
 			purchase.is_auto_renewing, purchase.has_payment_problem, purchase.renewal_tier, purchase.renewal_period,
 			seat.subscription_id, subscriptions.organiser_user_id, subscriptions.seat_count, subscriptions.access_ends_at,
-			seat.user_id AS seat_user_id, seat.role, seat.joined_at, seat.seat_rank,
+			seat.user_id AS seat_user_id, seat.role, seat.joined_at,
 			profiles.id AS profile_id, profiles.display_name, household_keys.key_version, household_keys.is_rotation_due
 		FROM memberships own
 		JOIN subscriptions ON subscriptions.id = own.subscription_id
 		JOIN store_purchases purchase ON purchase.id = subscriptions.store_purchase_id
 		LEFT JOIN household_keys ON household_keys.subscription_id = own.subscription_id
-		JOIN ranked_memberships seat ON seat.subscription_id = own.subscription_id
+		JOIN memberships seat ON seat.subscription_id = own.subscription_id
 		LEFT JOIN profiles ON profiles.user_id = seat.user_id
 			AND (profiles.id = seat.profile_id OR (seat.profile_id IS NULL AND NOT profiles.managed))
 		WHERE own.user_id = ? AND own.profile_id IS NULL
-		ORDER BY seat.seat_rank`, userID).Find(&rows).Error
+		ORDER BY seat.role <> 'organiser', seat.sequence_number`, userID).Find(&rows).Error
 	if err != nil {
 		return nil, nil, fmt.Errorf("read subscription of user %s: %w", userID, err)
 	}
@@ -94,14 +93,14 @@ func toAPISubscription(rows []summaryRow, userID uuid.UUID, now time.Time) *api.
 			RenewalPeriod:        plan.RenewalPeriod,
 		}
 	}
-	for _, row := range rows {
+	for index, row := range rows {
 		summary.Seats = append(summary.Seats, api.Seat{
 			ProfileID:     row.ProfileID,
 			DisplayName:   row.DisplayName,
 			Role:          row.Role,
 			IsOwn:         row.SeatUserID == userID && row.Role != api.SeatRoleManaged,
 			JoinedAt:      row.JoinedAt,
-			IsWithinLimit: row.SeatRank <= row.SeatCount,
+			IsWithinLimit: index < row.SeatCount,
 		})
 	}
 	return summary

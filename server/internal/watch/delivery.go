@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -15,6 +16,7 @@ import (
 	"hearthwatch/server/internal/mail"
 	"hearthwatch/server/internal/model"
 	"hearthwatch/server/internal/profile"
+	"hearthwatch/server/internal/subscription"
 )
 
 // PushText is the text of every push, so that a lock screen reveals nothing.
@@ -113,15 +115,20 @@ func (s *Service) deliverMail(ctx context.Context, job mailJob) error {
 		}
 		message = newInactivityMail(recipient.User, now)
 	case model.NotificationWatchLoss:
-		profiles, err := profile.List(db, recipient.ID, now)
-		if err != nil {
+		lost, err := listLostProfiles(db, recipient.ID, now)
+		if err != nil || len(lost) == 0 {
 			return err
-		}
-		lost := slices.DeleteFunc(profiles, func(details profile.Details) bool { return !hasLostWatch(details) })
-		if len(lost) == 0 {
-			return nil
 		}
 		message = newLossMail(recipient.Email, lost)
 	}
 	return s.core.SendMail(ctx, message)
+}
+
+func listLostProfiles(db *gorm.DB, userID uuid.UUID, now time.Time) ([]profile.Details, error) {
+	plan, err := subscription.GetSummary(db, userID, now)
+	if err != nil {
+		return nil, err
+	}
+	profiles, err := profile.List(db, userID, plan)
+	return slices.DeleteFunc(profiles, func(details profile.Details) bool { return !hasLostWatch(details) }), err
 }

@@ -18,7 +18,7 @@ func selectEligibleEmails(db *gorm.DB, now time.Time) *gorm.DB {
 	return db.Table("watched_emails emails").
 		Joins("JOIN profiles ON profiles.id = emails.profile_id").
 		Where("emails.verified AND profiles.watch_consent_at IS NOT NULL").
-		Where(selectCovered(now))
+		Where(subscription.SelectCovered(now))
 }
 
 // selectWatchedEmails narrows selectEligibleEmails to the `users` whose Watch is not paused.
@@ -28,14 +28,9 @@ func selectWatchedEmails(db *gorm.DB, now time.Time) *gorm.DB {
 		Where("users.last_opened_at > ?", now.Add(-auth.InactivityLimit))
 }
 
-// selectCovered is a condition on a `profiles` row.
-func selectCovered(now time.Time) clause.Expr {
-	return gorm.Expr("? = ?", subscription.SelectCoverage(now), subscription.Covered)
-}
-
 // selectLostWatch is hasLostWatch as a condition on a `profiles` row.
 func selectLostWatch(now time.Time) clause.Expr {
-	return gorm.Expr("profiles.watch_consent_at IS NOT NULL AND NOT (?)", selectCovered(now))
+	return gorm.Expr("profiles.watch_consent_at IS NOT NULL AND NOT ?", subscription.SelectCovered(now))
 }
 
 func (s *Service) readOldestCheckAge(ctx context.Context) ([]metrics.Sample, error) {

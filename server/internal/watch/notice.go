@@ -11,6 +11,7 @@ import (
 
 	"hearthwatch/server/internal/clock"
 	"hearthwatch/server/internal/model"
+	"hearthwatch/server/internal/subscription"
 )
 
 // The days of inactivity on which a user is reminded to open the app.
@@ -79,6 +80,6 @@ func markLossNotified(now time.Time) func(tx *gorm.DB) *gorm.DB {
 // clearRecoveredLosses makes a later loss show and send a new notice.
 func clearRecoveredLosses(db *gorm.DB, now time.Time) error {
 	return db.Model(&model.Profile{}).
-		Where("watch_loss_notified_at IS NOT NULL OR watch_loss_dismissed_at IS NOT NULL").Where(selectCovered(now)).
+		Where("watch_loss_notified_at IS NOT NULL OR watch_loss_dismissed_at IS NOT NULL").Where(subscription.SelectCovered(now)).
 		Updates(map[string]any{"watch_loss_notified_at": nil, "watch_loss_dismissed_at": nil}).Error
 }

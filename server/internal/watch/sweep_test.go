@@ -132,10 +132,12 @@ func TestRenamedBreachShowsItsNewTitleWithoutANewAlert(t *testing.T) {
 	acme := fake.NewBreach("Acme")
 	s.Breaches.AddBreach(acme, address)
 	s.RunJob(watch.SweepJob)
+	require.Equal(t, "Acme", ann.GetOverview().Breaches[0].Title)
 
 	acme.Title = "Acme Ltd"
 	s.Breaches.AddBreach(acme)
 	s.RunJob(watch.DailyJob)
+	s.Clock.Advance(5 * time.Minute)
 
 	require.Equal(t, "Acme Ltd", ann.GetOverview().Breaches[0].Title)
 	require.Equal(t, 1, s.CountRows("notifications"))
