@@ -1293,6 +1293,7 @@ components:
       properties:
         referenceNumber: { type: string }
         name: { type: string }
+        tradingNames: { type: array, items: { type: string } }
         status: { type: string }
         notices: { type: array, items: { type: string } }
         websites: { type: array, items: { type: string } }
