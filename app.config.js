@@ -1,7 +1,9 @@
+const unusedPermissions = require('./config/unusedPermissions');
 const { version } = require('./package.json');
 
 const BUNDLE_ID = 'uk.hearthwatch.app';
 const BRAND_BLUE = '#07519C';
+const FACE_ID_PERMISSION = 'Hearthwatch uses Face ID to unlock your vault.';
 
 module.exports = {
   expo: {
@@ -10,6 +12,7 @@ module.exports = {
     scheme: 'hearthwatch',
     version,
     platforms: ['ios', 'android'],
+    orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
     ios: {
@@ -21,24 +24,18 @@ module.exports = {
       allowBackup: false,
       googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
       adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_BLUE },
-      blockedPermissions: [
-        'android.permission.SYSTEM_ALERT_WINDOW',
-        'android.permission.READ_EXTERNAL_STORAGE',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
-        'android.permission.READ_MEDIA_IMAGES',
-      ],
+      blockedPermissions: unusedPermissions,
     },
     plugins: [
+      './config/withManualPushToken',
       './config/withStorageLimit',
       '@react-native-community/datetimepicker',
       'expo-font',
       'expo-iap',
       'expo-web-browser',
-      ['expo-secure-store', { faceIDPermission: false }],
-      [
-        'expo-local-authentication',
-        { faceIDPermission: 'Hearthwatch uses Face ID to unlock your vault.' },
-      ],
+      // Both plugins write the same Info.plist key, and `false` in either deletes it.
+      ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION }],
+      ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
       [
         'expo-notifications',
         { icon: './assets/notification-icon.png', color: BRAND_BLUE, defaultChannel: 'alerts' },
