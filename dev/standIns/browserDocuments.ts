@@ -18,6 +18,9 @@ export class BrowserDocuments implements Documents {
     await this.shareFile({ fileName: 'shared.txt', mimeType: 'text/plain', text });
   }
 
+  /** A download leaves no copy with the page. */
+  async deleteSharedFiles() {}
+
   pickFile() {
     const input = document.createElement('input');
     input.type = 'file';

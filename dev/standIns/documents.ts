@@ -20,6 +20,11 @@ export class StandInDocuments implements Documents {
     this.sharedTexts.push(text);
   }
 
+  async deleteSharedFiles() {
+    this.sharedPdfs.length = 0;
+    this.sharedFiles.length = 0;
+  }
+
   async pickFile() {
     const text = this.pickedText;
     return text === null ? null : { byteCount: text.length, readText: async () => text };

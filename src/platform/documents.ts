@@ -15,6 +15,8 @@ export interface Documents {
   sharePdf(document: { fileName: string; html: string }): Promise<void>;
   shareFile(file: TextFile): Promise<void>;
   shareText(text: string): Promise<void>;
+  /** Deletes the app's own copies of the files and PDFs that it has shared. */
+  deleteSharedFiles(): Promise<void>;
   /** Resolves to null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;
 }

@@ -1,4 +1,5 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 import type { DatePicker, DatePickerProps } from '../datePicker';
 
@@ -16,8 +17,26 @@ function IosPicker({ colorScheme, onChange, ...props }: DatePickerProps) {
   );
 }
 
-function AndroidPicker({ colorScheme: _colorScheme, onChange, ...props }: DatePickerProps) {
-  return <DateTimePicker {...props} onValueChange={(_event, value) => onChange(value)} />;
+/** Opens the dialog once. The library's component resets the selection on every re-render. */
+function AndroidPicker(props: DatePickerProps) {
+  const { mode, value, minimumDate, maximumDate } = props;
+  const notifyChange = useEffectEvent(props.onChange);
+  const notifyDismissal = useEffectEvent(props.onDismiss);
+  const getDates = useEffectEvent(() => ({ value, minimumDate, maximumDate }));
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...getDates(),
+      mode,
+      is24Hour: true,
+      onValueChange: (_event, chosenValue) => notifyChange(chosenValue),
+      onDismiss: () => notifyDismissal(),
+      onError: () => notifyDismissal(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
 }
 
 export const expoDatePicker: DatePicker =

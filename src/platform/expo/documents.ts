@@ -9,15 +9,22 @@ const A4_POINTS = { width: 595, height: 842 };
 /** iOS ignores the document's CSS `@page` margins, and Android ignores these. */
 const IOS_MARGIN_POINTS = { top: 62, right: 57, bottom: 62, left: 57 };
 
+const EXPORT_DIRECTORY_NAME = 'exports';
+
+function deleteExports(): void {
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+  if (directory.exists) {
+    directory.delete();
+  }
+}
+
 /**
  * Returns a cache file called `fileName`, after deleting the previous export.
  * An export cannot be deleted when the share sheet closes: Android apps read it later.
  */
 function prepareExportFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'exports');
-  if (directory.exists) {
-    directory.delete();
-  }
+  deleteExports();
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   directory.create();
   return new File(directory, fileName.replace(/[^\p{L}\p{N}._-]+/gu, '-'));
 }
@@ -40,6 +47,8 @@ export const expoDocuments: Documents = {
   async shareText(text) {
     await Share.share({ message: text });
   },
+
+  deleteSharedFiles: async () => deleteExports(),
 
   async pickFile() {
     const { result: file } = await File.pickFileAsync({ mimeTypes: '*/*' });

@@ -5,14 +5,16 @@ import type { NotificationPermission, Notifications, NotificationTap } from '../
 /** Also the `defaultChannel` in app.config.js, where Android shows pushes. */
 const CHANNEL_ID = 'alerts';
 
+// On Android 13 and later, `granted` stays true while the app's notifications are switched off.
 function toPermission({
+  status,
   granted,
   canAskAgain,
 }: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
-  if (granted) {
+  if (status === 'granted') {
     return 'granted';
   }
-  return canAskAgain ? 'undetermined' : 'denied';
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
 function toTap({ request }: ExpoNotifications.Notification): NotificationTap {
@@ -45,8 +47,8 @@ export function createExpoNotifications(): Notifications {
 
     async requestPermission() {
       await createChannel();
-      const { granted } = await ExpoNotifications.requestPermissionsAsync();
-      return granted ? 'granted' : 'denied';
+      const { status } = await ExpoNotifications.requestPermissionsAsync();
+      return status === 'granted' ? 'granted' : 'denied';
     },
 
     async getPushToken() {
