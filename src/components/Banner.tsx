@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
@@ -8,6 +9,7 @@ import { Text } from './Text';
 import { TextLink, type TextLinkProps } from './TextLink';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
+import { useScrollIntoView } from './useScrollIntoView';
 
 const TONE_ICONS: Record<Tone, IconName> = {
   primary: 'information-circle-outline',
@@ -26,15 +28,31 @@ interface BannerProps {
   action?: Pick<TextLinkProps, 'label' | 'onPress' | 'arrow'>;
   /** Adds a close button. */
   onDismiss?: () => void;
+  /** Scrolls to the banner when it appears, for the failure of a button that may be far from it. */
+  scrollsIntoView?: boolean;
 }
 
-export function Banner({ tone = 'primary', icon, title, message, action, onDismiss }: BannerProps) {
+export function Banner({
+  tone = 'primary',
+  icon,
+  title,
+  message,
+  action,
+  onDismiss,
+  scrollsIntoView,
+}: BannerProps) {
   const { t } = useTranslation('common');
   const { tint } = getToneColors(useTheme(), tone);
   const isAlert = tone === 'danger';
   useAnnouncement(...(isAlert ? [title, message] : []));
+  const { viewRef, scrollIntoView } = useScrollIntoView();
+  useEffect(() => {
+    if (scrollsIntoView) {
+      scrollIntoView();
+    }
+  }, [scrollsIntoView, scrollIntoView]);
   return (
-    <View style={[styles.banner, { backgroundColor: tint }]}>
+    <View ref={viewRef} style={[styles.banner, { backgroundColor: tint }]}>
       <Icon name={icon ?? TONE_ICONS[tone]} color={tone} />
       <View style={styles.content}>
         <View accessible role={isAlert ? 'alert' : undefined} style={styles.text}>

@@ -11,10 +11,18 @@ export interface CheckboxProps extends FieldProps {
   disabled?: boolean;
 }
 
-export function Checkbox({ label, hint, error, value, onChange, disabled }: CheckboxProps) {
+export function Checkbox({
+  label,
+  hint,
+  error,
+  fieldRef,
+  value,
+  onChange,
+  disabled,
+}: CheckboxProps) {
   const uncheckedColor = error ? 'danger' : 'textSecondary';
   return (
-    <Field hint={hint} error={error}>
+    <Field hint={hint} error={error} fieldRef={fieldRef}>
       <Touchable
         role="checkbox"
         aria-label={label}

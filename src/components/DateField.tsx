@@ -25,7 +25,15 @@ type PickerFieldProps = FieldProps &
     valueText: string | undefined;
   };
 
-function PickerField({ label, hint, error, valueText, onChange, ...picker }: PickerFieldProps) {
+function PickerField({
+  label,
+  hint,
+  error,
+  fieldRef,
+  valueText,
+  onChange,
+  ...picker
+}: PickerFieldProps) {
   const { t } = useTranslation('common');
   const { Picker, isInline } = useServices().datePicker;
   const { scheme } = useTheme();
@@ -51,6 +59,7 @@ function PickerField({ label, hint, error, valueText, onChange, ...picker }: Pic
         label={label}
         hint={hint}
         error={error}
+        fieldRef={fieldRef}
         valueText={valueText}
         icon={picker.mode === 'date' ? 'calendar-outline' : 'time-outline'}
         onPress={() => setIsOpen(!isOpen)}
@@ -104,12 +113,13 @@ export function FormTimeField<Values extends FieldValues, Output>({
   ...field
 }: FormBinding<Values, Output> & Omit<FieldProps, 'error'>) {
   const { clock } = useServices();
-  const { value, onChange, error } = useFieldProps({ control, name });
+  const { value, onChange, error, fieldRef } = useFieldProps({ control, name });
   const today = toLocalDate(toCalendarDate(clock.getNow()));
   return (
     <PickerField
       {...field}
       mode="time"
+      fieldRef={fieldRef}
       error={error}
       value={parse(value || '12:00', TIME_PATTERN, today)}
       valueText={value || undefined}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { createStyleHook } from '../theme/createStyleHook';
 import { radius, sizes, spacing } from '../theme/tokens';
@@ -6,23 +6,34 @@ import { Icon } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useScrollIntoView } from './useScrollIntoView';
 
 export interface FieldProps {
   label: string;
   hint?: string;
   error?: string;
+  /** react-hook-form calls `focus` on the first invalid field, which scrolls it into view. */
+  fieldRef?: Ref<{ focus(): void }>;
+}
+
+interface FieldFrameProps extends Partial<FieldProps> {
+  /** Keeps the field and its error in view, also when the keyboard opens. */
+  isFocused?: boolean;
+  children: ReactNode;
 }
 
 /** The label above a control, and the error or hint below it. */
-export function Field({
-  label,
-  hint,
-  error,
-  children,
-}: Partial<FieldProps> & { children: ReactNode }) {
+export function Field({ label, hint, error, fieldRef, isFocused, children }: FieldFrameProps) {
+  const { viewRef, scrollIntoView, viewportHeight } = useScrollIntoView();
+  useImperativeHandle(fieldRef, () => ({ focus: scrollIntoView }), [scrollIntoView]);
+  useEffect(() => {
+    if (isFocused) {
+      scrollIntoView();
+    }
+  }, [isFocused, error, viewportHeight, scrollIntoView]);
   useAnnouncement(error);
   return (
-    <Stack gap="sm" style={styles.field}>
+    <Stack ref={viewRef} collapsable={false} gap="sm" style={styles.field}>
       {label ? <Text variant="label">{label}</Text> : null}
       {children}
       {error ? (

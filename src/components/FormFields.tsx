@@ -12,13 +12,18 @@ export interface FormBinding<Values extends FieldValues, Output> {
 
 type Unbound<Props> = Omit<Props, 'value' | 'onChange' | 'onChangeText' | 'error'>;
 
-/** Returns the `value`, `onChange` and `error` props of the bound field. */
+/** Returns the `value`, `onChange`, `error` and `fieldRef` props of the bound field. */
 export function useFieldProps<Values extends FieldValues, Output>({
   control,
   name,
 }: FormBinding<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
-  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
+  return {
+    value: field.value,
+    onChange: field.onChange,
+    error: fieldState.error?.message,
+    fieldRef: field.ref,
+  };
 }
 
 export function FormTextField<Values extends FieldValues, Output>({

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import LogoImage from '../../assets/logo.svg';
 import { useTheme } from '../theme/ThemeProvider';
 import { spacing } from '../theme/tokens';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { Text } from './Text';
 
 export function Logo({ size = 32 }: { size?: number }) {
@@ -14,13 +15,22 @@ export function Logo({ size = 32 }: { size?: number }) {
   );
 }
 
-/** The logo beside the app's name. */
+/** The logo beside the app's name. Large text takes the logo's space. */
 export function Wordmark() {
   const { t } = useTranslation('common');
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.wordmark}>
-      <Logo />
-      <Text role="heading" variant="headline" color="primary" maxFontSizeMultiplier={1.1}>
+      {!isLargeText && <Logo />}
+      <Text
+        role="heading"
+        variant="headline"
+        color="primary"
+        maxFontSizeMultiplier={1.1}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.name}
+      >
         {t('appName')}
       </Text>
     </View>
@@ -29,4 +39,5 @@ export function Wordmark() {
 
 const styles = StyleSheet.create({
   wordmark: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
+  name: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { DialogProvider } from './DialogProvider';
+import { SheetProvider } from './SheetProvider';
 import { ToastProvider } from './ToastProvider';
 
 /** Hosts dialogs, toasts and sheets, in that order from the front. */
@@ -8,7 +8,7 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
   return (
     <DialogProvider>
       <ToastProvider>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        <SheetProvider>{children}</SheetProvider>
       </ToastProvider>
     </DialogProvider>
   );

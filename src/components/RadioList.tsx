@@ -14,13 +14,14 @@ export function RadioList<Value extends string>({
   label,
   hint,
   error,
+  fieldRef,
   isLabelHidden,
   options,
   value,
   onChange,
 }: RadioListProps<Value>) {
   return (
-    <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
+    <Field label={isLabelHidden ? undefined : label} hint={hint} error={error} fieldRef={fieldRef}>
       <RowGroup role="radiogroup" aria-label={label}>
         {options.map((option) => {
           const isSelected = option.value === value;

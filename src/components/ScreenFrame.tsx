@@ -56,7 +56,12 @@ export function ScreenFrame({ title, action, footer, onBack, children }: ScreenF
   const hasBackButton = onBack !== undefined || (!isInTab && navigation.canGoBack());
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the area that the footer otherwise keeps clear.
+      keyboardVerticalOffset={footer ? -bottomInset : 0}
+      style={styles.screen}
+    >
       <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
         {hasBackButton && (
           <IconButton icon="chevron-back" label={t('back')} onPress={onBack ?? navigation.goBack} />

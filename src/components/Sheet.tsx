@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../theme/createStyleHook';
 import { radius, spacing } from '../theme/tokens';
 import { IconButton } from './IconButton';
+import { useReportOpenSheet } from './SheetProvider';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { useAndroidBack } from './useAndroidBack';
@@ -34,6 +35,7 @@ function OpenSheet({ title, onClose, children }: Omit<SheetProps, 'isOpen'>) {
   const modalRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => modalRef.current?.present(), []);
+  useReportOpenSheet();
   useAndroidBack(onClose);
 
   return (

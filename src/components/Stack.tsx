@@ -1,7 +1,9 @@
+import type { Ref } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { spacing } from '../theme/tokens';
 
 interface StackProps extends ViewProps {
+  ref?: Ref<View>;
   direction?: 'column' | 'row';
   gap?: keyof typeof spacing | 'none';
   /** Cross-axis alignment. A row centres its children by default. */

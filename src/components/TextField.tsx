@@ -6,7 +6,7 @@ import { spacing, typography } from '../theme/tokens';
 import { Field, useFieldBoxStyles, type FieldProps } from './Field';
 import { Text } from './Text';
 
-export interface TextFieldProps extends FieldProps, TextInputProps {
+export interface TextFieldProps extends Omit<FieldProps, 'fieldRef'>, TextInputProps {
   ref?: Ref<TextInput>;
   /** Fixed text before the value, such as "£". */
   prefix?: string;
@@ -29,7 +29,7 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={hint} error={error} isFocused={isFocused}>
       <View
         style={[boxStyles.box, isFocused && boxStyles.focused, Boolean(error) && boxStyles.invalid]}
       >

@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../theme/createStyleHook';
 import { ThemeProvider, useTheme } from '../theme/ThemeProvider';
@@ -62,6 +62,8 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 function Toast({ message, action, onClose }: ToastContent & { onClose: () => void }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // An open keyboard would cover the toast.
+  useEffect(() => Keyboard.dismiss(), [message]);
   useAnnouncement(message);
   return (
     <View
