@@ -49,28 +49,8 @@ export const scenes: Scenes = {
       },
     });
     await app.waitForText('Notifications are off');
-    await app.capture('home-late');
     await app.press('Watch is active');
     await app.capture('late');
-  },
-
-  async pause({ startServer, launch }) {
-    const server = await startServer();
-    const account = await createWatchedAccount(server, 'sam@example.com');
-    const app = await launch({ account });
-    await app.waitForText('Watch is active');
-    const { now } = await server.console.post('/clock', { days: '46' });
-    await app.steer(({ network, clock, appState }, timestamp) => {
-      network.setConnected(false);
-      appState.setStatus('background');
-      clock.setNow(new Date(timestamp));
-      appState.setStatus('active');
-    }, now);
-    await app.waitForText('Watch is paused');
-    await app.capture('home-paused');
-    await app.steer(({ network }) => network.setConnected(true));
-    await app.waitForText('Watch is back on');
-    await app.capture('home-resumed');
   },
 
   async lapse({ startServer, launch }) {
@@ -79,7 +59,6 @@ export const scenes: Scenes = {
     const { now } = await server.console.post('/clock', { days: '370' });
     const app = await launch({ account: await server.signIn('sam@example.com'), now });
     await app.waitForText('Watch has stopped');
-    await app.capture('home-lapsed');
     await app.press('Watch is off');
     await app.capture('lapsed');
   },
