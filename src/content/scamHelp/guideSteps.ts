@@ -1,7 +1,6 @@
 import type { ContactId } from './contacts';
 import { formatRulePeriod } from './deadlineRules';
 import type { Region } from './regions';
-
 import type { SourceIds } from './sources';
 
 export const SITUATIONS = [
@@ -35,7 +34,7 @@ export interface GuideStep {
   sourceIds: SourceIds;
 }
 
-const MONEY_LOST = ['transfer', 'card', 'moneyTaken', 'otherPayment'] as const;
+export const MONEY_LOST = ['transfer', 'card', 'moneyTaken', 'otherPayment'] as const;
 const ANY_HARM = SITUATIONS.filter((situation) => situation !== 'clickedOnly');
 
 /** In the order in which the user should act. */

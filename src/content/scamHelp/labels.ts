@@ -6,6 +6,7 @@ export const METHOD_LABELS = {
   directDebit: 'Direct Debit',
   paypal: 'PayPal',
   other: 'Cash, crypto or other',
+  none: 'No money was lost',
 } as const;
 
 /** Completes "paid by …". */
@@ -17,6 +18,7 @@ export const METHOD_PHRASES = {
   directDebit: 'Direct Debit',
   paypal: 'PayPal',
   other: 'another method',
+  none: '',
 } as const;
 
 export const REPLY_LABELS = {
@@ -29,6 +31,7 @@ export const REPLY_LABELS = {
 
 export const EVENT_LABELS = {
   payment: (amount: string) => `Payment of ${amount}`,
+  occurred: 'The scam happened',
   discovered: 'Realised it was a scam',
   reported: (bank: string) => `Told ${bank}`,
   complained: (bank: string) => `Complained to ${bank}`,

@@ -1,6 +1,12 @@
+import { METHOD_LABELS } from '../../content/scamHelp/labels';
 import type { CalendarDate } from '../../format/calendarDate';
+import { formatAmount } from './amount';
 import { getEarliestDate } from './calendar';
 import type { CaseFile, Letter, ReplyKind, ScamCase } from './records';
+
+export function hasLoss({ method }: ScamCase): boolean {
+  return method !== 'none';
+}
 
 export function getAmountPence({ payments }: ScamCase): number {
   return payments.reduce((total, payment) => total + payment.amountPence, 0);
@@ -14,17 +20,20 @@ export function getOutstandingPence(scamCase: ScamCase): number {
   return Math.max(0, getAmountPence(scamCase) - getRefundedPence(scamCase));
 }
 
-export function getFirstPaymentDate({ payments }: ScamCase): CalendarDate {
-  return payments[0].paidOn;
+export function getFirstPaymentDate({ payments, occurredOn }: ScamCase): CalendarDate {
+  return payments[0]?.paidOn ?? occurredOn;
 }
 
-export function getLastPaymentDate({ payments }: ScamCase): CalendarDate {
-  return (payments.at(-1) ?? payments[0]).paidOn;
+export function getLastPaymentDate({ payments, occurredOn }: ScamCase): CalendarDate {
+  return payments.at(-1)?.paidOn ?? occurredOn;
 }
 
 /** A bank can take a provisional refund back, so only the latest reply counts as a full refund. */
 export function isRefunded(scamCase: ScamCase): boolean {
-  return scamCase.replies.at(-1)?.kind === 'refunded' || getOutstandingPence(scamCase) === 0;
+  return (
+    hasLoss(scamCase) &&
+    (scamCase.replies.at(-1)?.kind === 'refunded' || getOutstandingPence(scamCase) === 0)
+  );
 }
 
 export function isCaseClosed(scamCase: ScamCase): boolean {
@@ -72,4 +81,11 @@ export function getClockStarts({ scamCase, letters }: CaseFile) {
 
 export function getConfirmedDate(start: ClockStart | null): CalendarDate | null {
   return start && !start.isProvisional ? start.date : null;
+}
+
+/** Formats `scamCase` as "£2,450.00 · Example Bank". */
+export function formatCaseName(scamCase: ScamCase): string {
+  return hasLoss(scamCase)
+    ? `${formatAmount(getAmountPence(scamCase))} · ${scamCase.bank}`
+    : METHOD_LABELS.none;
 }

@@ -2,7 +2,7 @@ import { CASE_RECORD_LABELS as LABELS, METHOD_LABELS } from '../../content/scamH
 import { formatLongDate, type CalendarDate } from '../../format/calendarDate';
 import { buildPrintDocument, escapeHtml } from '../../format/html';
 import { formatAmount } from './amount';
-import { getAmountPence, getRefundedPence } from './caseFacts';
+import { getAmountPence, getRefundedPence, hasLoss } from './caseFacts';
 import type { Call, CaseFile } from './records';
 import { listQuestions } from './rights';
 import { buildTimeline, formatEventTime } from './timeline';
@@ -36,9 +36,12 @@ function listSummaryRows({ scamCase, personName }: CaseFile): Row[] {
     [LABELS.contact, scamCase.writerContact],
     [LABELS.bank, scamCase.bank],
     [LABELS.account, scamCase.accountDetails],
-    [LABELS.method, METHOD_LABELS[scamCase.method]],
+    [LABELS.method, hasLoss(scamCase) ? METHOD_LABELS[scamCase.method] : ''],
     [LABELS.authorisedBy, authorisedBy ? LABELS.authorisedByAnswers[authorisedBy] : ''],
-    [LABELS.amount, formatAmount(getAmountPence(scamCase))],
+    [
+      LABELS.amount,
+      hasLoss(scamCase) ? formatAmount(getAmountPence(scamCase)) : METHOD_LABELS.none,
+    ],
     [LABELS.refunded, refundedPence > 0 ? formatAmount(refundedPence) : ''],
     [LABELS.payee, scamCase.payee],
     [LABELS.payeeAccount, scamCase.payeeAccount],

@@ -8,6 +8,7 @@ import {
   getConfirmedDate,
   getFirstPaymentDate,
   getLastPaymentDate,
+  hasLoss,
   isCaseClosed,
   type ClockStart,
 } from './caseFacts';
@@ -198,6 +199,9 @@ function compareDueDates(first: Deadline, second: Deadline): number {
 /** Returns the case's deadlines: limits that protect a right, then the rest by date, then done. */
 export function listDeadlines(file: CaseFile, today: CalendarDate): Deadline[] {
   const { scamCase } = file;
+  if (!hasLoss(scamCase)) {
+    return [];
+  }
   return listClocks(file)
     .map((clock): Deadline => {
       const computedOn = getEndDate(clock);

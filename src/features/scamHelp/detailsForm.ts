@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import type { Clock } from '../../platform/services';
 import { formatAmountDigits } from './amount';
-import { getFirstPaymentDate } from './caseFacts';
+import { getFirstPaymentDate, hasLoss } from './caseFacts';
 import {
   allowEmpty,
   amountSchema,
@@ -57,7 +57,18 @@ const SECTION_FIELDS = {
 
 export type DetailSection = keyof typeof SECTION_FIELDS;
 
+const NO_LOSS_FIELDS: readonly DetailField[] = [
+  'notes',
+  ...REFERENCE_FIELDS,
+  'writerName',
+  'writerAddress',
+  'writerContact',
+];
+
 function isFieldRelevant(field: DetailField, scamCase: ScamCase): boolean {
+  if (!hasLoss(scamCase)) {
+    return NO_LOSS_FIELDS.includes(field);
+  }
   const isPurchase = scamCase.authorisedBy !== 'someoneElse';
   switch (field) {
     case 'vulnerabilityNotes':

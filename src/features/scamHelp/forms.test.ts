@@ -24,11 +24,34 @@ test('stores payments in date order and in pence', () => {
   ];
 
   expect(
-    createCaseFormSchema(clock).parse({ payments, method: 'card', bank: 'Bank' }).payments,
+    createCaseFormSchema(clock).parse({ payments, method: 'card', bank: 'Bank', occurredOn: '' })
+      .payments,
   ).toEqual([
     { paidOn: '2027-01-02', amountPence: 125_000 },
     { paidOn: '2027-01-04', amountPence: 125_050 },
   ]);
+});
+
+test('reports every empty field of a case at once', () => {
+  const values = { method: '', occurredOn: '', payments: [{ paidOn: '', amount: '' }], bank: '' };
+
+  expect(listErrors(createCaseFormSchema(clock), values)).toHaveLength(4);
+});
+
+test('ignores the hidden payment fields when no money was lost', () => {
+  const basics = { method: 'none', occurredOn: '2027-01-04' };
+
+  expect(
+    createCaseFormSchema(clock).parse({
+      ...basics,
+      payments: [{ paidOn: '', amount: 'x' }],
+      bank: 'B',
+    }),
+  ).toEqual({ ...basics, payments: [], bank: '' });
+});
+
+test('stores the time of a call without a time zone', () => {
+  expect(createCallFormSchema(clock).parse(CALL).calledAt).toBe('2027-01-11T11:00');
 });
 
 test('rejects a call later today', () => {

@@ -1,4 +1,3 @@
-import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod/mini';
 import { SITUATIONS } from '../../content/scamHelp/guideSteps';
 import { REGIONS } from '../../content/scamHelp/regions';
@@ -6,6 +5,7 @@ import { toCalendarDate } from '../../format/calendarDate';
 import { i18n } from '../../locales/i18n';
 import type { Clock } from '../../platform/services';
 import { formatAmount } from './amount';
+import { splitCallTime, toCallTime } from './callTime';
 import { getFirstPaymentDate, getOutstandingPence } from './caseFacts';
 import {
   allowEmpty,
@@ -17,7 +17,7 @@ import {
   longTextSchema,
   MAX_TEXT_LENGTH,
 } from './fieldSchemas';
-import { PAYMENT_METHODS, REPLY_KINDS, scamCaseSchema, type ScamCase } from './records';
+import { PAYMENT_METHODS, REPLY_KINDS, type CaseBasics, type ScamCase } from './records';
 import { sortByKey } from './sortByKey';
 
 const t = i18n.getFixedT(null, 'scamHelp', 'errors');
@@ -43,21 +43,43 @@ export const incidentFormSchema = z.pipe(
 );
 
 export function createCaseFormSchema(clock: Clock) {
-  return z.pipe(
+  const pastDate = createPastDateSchema(clock);
+  const unvalidatedFields = {
+    method: z.string(),
+    occurredOn: z.string(),
+    payments: z.array(z.object({ paidOn: z.string(), amount: z.string() })),
+    bank: z.string(),
+  };
+  const noLossSchema = z.pipe(
+    z.object({ ...unvalidatedFields, method: z.literal('none'), occurredOn: pastDate }),
+    z.transform(({ method, occurredOn }): CaseBasics => ({
+      method,
+      occurredOn,
+      payments: [],
+      bank: '',
+    })),
+  );
+  const lossSchema = z.pipe(
     z.object({
-      payments: z.array(z.object({ paidOn: createPastDateSchema(clock), amount: amountSchema })),
-      method: createChoiceSchema(PAYMENT_METHODS, t('methodRequired')),
+      ...unvalidatedFields,
+      // The empty string selects this option, so an unanswered form reports every field at once.
+      method: z.pipe(
+        z.enum(['', ...PAYMENT_METHODS]),
+        z.enum(PAYMENT_METHODS, t('methodRequired')),
+      ),
+      payments: z.array(z.object({ paidOn: pastDate, amount: amountSchema })),
       bank: lineSchema.check(z.minLength(1, t('bankRequired'))),
     }),
-    z.transform(({ payments, ...basics }) => ({
-      ...basics,
-      payments: scamCaseSchema.shape.payments.parse(
-        sortByKey(payments, ({ paidOn }) => paidOn).map(({ paidOn, amount }) => ({
-          paidOn,
-          amountPence: amount,
-        })),
-      ),
-    })),
+    z.transform(({ payments: enteredPayments, ...basics }): CaseBasics => {
+      const payments = sortByKey(enteredPayments, ({ paidOn }) => paidOn).map(
+        ({ paidOn, amount }) => ({ paidOn, amountPence: amount }),
+      );
+      return { ...basics, payments, occurredOn: payments[0]?.paidOn ?? basics.occurredOn };
+    }),
+  );
+  return z.pipe(
+    z.object(unvalidatedFields),
+    z.discriminatedUnion('method', [noLossSchema, lossSchema]),
   );
 }
 
@@ -73,19 +95,14 @@ export function createCallFormSchema(clock: Clock) {
       })
       .check(
         z.refine(
-          ({ date, time }) =>
-            date !== toCalendarDate(clock.getNow()) ||
-            parseISO(`${date}T${time}`) <= clock.getNow(),
-          {
-            path: ['time'],
-            error: t('futureTime'),
+          ({ date, time }) => {
+            const now = splitCallTime(toCallTime(clock.getNow()));
+            return date !== now.date || time <= now.time;
           },
+          { path: ['time'], error: t('futureTime') },
         ),
       ),
-    z.transform(({ date, time, ...call }) => ({
-      ...call,
-      calledAt: parseISO(`${date}T${time}`).toISOString(),
-    })),
+    z.transform(({ date, time, ...call }) => ({ ...call, calledAt: `${date}T${time}` })),
   );
 }
 

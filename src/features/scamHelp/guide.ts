@@ -1,7 +1,13 @@
 import { CONTACTS, type Contact, type ContactId } from '../../content/scamHelp/contacts';
-import { GUIDE_STEPS, type GuideStep, type Situation } from '../../content/scamHelp/guideSteps';
+import {
+  GUIDE_STEPS,
+  MONEY_LOST,
+  type GuideStep,
+  type Situation,
+} from '../../content/scamHelp/guideSteps';
 import type { Region } from '../../content/scamHelp/regions';
 import { RIGHTS_TOPICS, type RightsTopicId } from '../../content/scamHelp/rights';
+import type { CaseMethod } from './records';
 
 /** While `region` is unknown, the routes of every region show. */
 function servesRegion({ regions }: { regions?: readonly Region[] }, region: Region | null) {
@@ -47,4 +53,15 @@ export function toggleSituation(
   return situation === 'clickedOnly'
     ? [situation]
     : [...situations.filter((other) => other !== 'clickedOnly'), situation];
+}
+
+/** Returns the method that `situations` imply, or null if they leave it open. */
+export function inferCaseMethod(situations: readonly Situation[]): CaseMethod | null {
+  const [firstLoss, ...otherLosses] = MONEY_LOST.filter((loss) => situations.includes(loss));
+  if (firstLoss === undefined) {
+    return situations.includes('clickedOnly') ? 'none' : null;
+  }
+  const isUnambiguous =
+    otherLosses.length === 0 && (firstLoss === 'transfer' || firstLoss === 'card');
+  return isUnambiguous ? firstLoss : null;
 }

@@ -155,9 +155,7 @@ describe('a stored letter', () => {
 test('the timeline orders events by date and then by type', () => {
   const letters = [buildStoredLetter('authorisedTransfer', { sentOn: '2027-01-06' })];
 
-  const events = buildTimeline(buildCaseFile(LETTER_CASES.ombudsman, { letters }), [
-    buildCall({ calledAt: new Date(2027, 0, 4, 14).toISOString() }),
-  ]);
+  const events = buildTimeline(buildCaseFile(LETTER_CASES.ombudsman, { letters }), [buildCall()]);
 
   expect(events.map(({ type }) => type)).toEqual([
     'payment',

@@ -9,14 +9,14 @@ import {
 } from '../../content/scamHelp/letters/templates';
 import { toCalendarDate, type CalendarDate } from '../../format/calendarDate';
 import { buildPrintDocument, escapeHtml } from '../../format/html';
-import { isRefunded } from './caseFacts';
+import { hasLoss, isRefunded } from './caseFacts';
 import { collectLetterFacts } from './letterFacts';
 import type { Call, CaseFile, Letter } from './records';
 import { listBankLetterKinds } from './rights';
 
 /** Returns the letters that fit the case now, and any that were started before it changed. */
 export function listLetterKinds({ scamCase, letters }: CaseFile): LetterKind[] {
-  if (isRefunded(scamCase)) {
+  if (!hasLoss(scamCase) || isRefunded(scamCase)) {
     return letters.map(({ kind }) => kind);
   }
   const startedKinds = letters.map(({ kind }) => kind).filter((kind) => kind !== 'ombudsman');

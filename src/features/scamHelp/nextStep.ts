@@ -1,5 +1,11 @@
 import type { CalendarDate } from '../../format/calendarDate';
-import { findReplyDate, getClockStarts, getConfirmedDate, isCaseClosed } from './caseFacts';
+import {
+  findReplyDate,
+  getClockStarts,
+  getConfirmedDate,
+  hasLoss,
+  isCaseClosed,
+} from './caseFacts';
 import { canReferToOmbudsman, findUnansweredDeadline, type Deadline } from './deadlines';
 import type { CaseFile, Letter } from './records';
 
@@ -12,7 +18,7 @@ export type NextStep =
 export function getNextStep(file: CaseFile, today: CalendarDate): NextStep | null {
   const { scamCase, letters } = file;
   const { claim, complaint, referral } = getClockStarts(file);
-  if (isCaseClosed(scamCase) || getConfirmedDate(referral)) {
+  if (!hasLoss(scamCase) || isCaseClosed(scamCase) || getConfirmedDate(referral)) {
     return null;
   }
 

@@ -4,7 +4,9 @@ import { LETTER_KINDS } from '../../content/scamHelp/letters/kinds';
 import { REGIONS, type Region } from '../../content/scamHelp/regions';
 
 export const PAYMENT_METHODS = ['transfer', 'card', 'directDebit', 'paypal', 'other'] as const;
-export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+/** A case with the method `none` records a scam in which no money was lost. */
+export const CASE_METHODS = [...PAYMENT_METHODS, 'none'] as const;
+export type CaseMethod = (typeof CASE_METHODS)[number];
 
 export const REPLY_KINDS = [
   'refunded',
@@ -44,7 +46,6 @@ export const incidentSchema = z.object({
 export type Incident = z.infer<typeof incidentSchema>;
 
 const paymentSchema = z.object({ paidOn: calendarDate, amountPence: pence });
-export type Payment = z.infer<typeof paymentSchema>;
 
 const bankReplySchema = z.object({
   id: z.string(),
@@ -58,10 +59,12 @@ export type BankReply = z.infer<typeof bankReplySchema>;
 export const scamCaseSchema = z.object({
   id: z.string(),
   incidentId: z.string(),
-  method: z.enum(PAYMENT_METHODS),
+  method: z.enum(CASE_METHODS),
+  /** The date of the scam. It is read only while `payments` is empty. */
+  occurredOn: calendarDate,
   bank: z.string(),
-  /** In date order. */
-  payments: z.tuple([paymentSchema], paymentSchema),
+  /** In date order. Empty when `method` is `none`, as is `bank`. */
+  payments: z.array(paymentSchema),
 
   authorisedBy: z.nullable(z.enum(QUESTION_ANSWERS.authorisedBy)),
   destination: z.nullable(z.enum(QUESTION_ANSWERS.destination)),
@@ -101,7 +104,8 @@ export type ScamCase = z.infer<typeof scamCaseSchema>;
 export const callSchema = z.object({
   id: z.string(),
   caseId: z.string(),
-  calledAt: timestamp,
+  /** `YYYY-MM-DDTHH:mm` as entered. It has no time zone, so travel does not change the record. */
+  calledAt: z.iso.datetime({ local: true, precision: z.TimePrecision.Minute }),
   contactName: z.string(),
   summary: z.string(),
   reference: z.string(),
@@ -131,9 +135,9 @@ export interface CaseFile {
   region: Region | null;
 }
 
-type CaseBasics = Pick<ScamCase, 'id' | 'incidentId' | 'method' | 'bank' | 'payments'>;
+export type CaseBasics = Pick<ScamCase, 'method' | 'occurredOn' | 'bank' | 'payments'>;
 
-export function createScamCase(basics: CaseBasics): ScamCase {
+export function createScamCase(basics: CaseBasics & Pick<ScamCase, 'id' | 'incidentId'>): ScamCase {
   return {
     authorisedBy: null,
     destination: null,

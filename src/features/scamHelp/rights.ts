@@ -48,8 +48,11 @@ function getTransferRoute(scamCase: ScamCase): ClaimRoute {
  */
 export function getClaimRoute(scamCase: ScamCase): ClaimRoute {
   const { method } = scamCase;
-  if (method === 'directDebit' || method === 'other') {
+  if (method === 'directDebit') {
     return method;
+  }
+  if (method === 'other' || method === 'none') {
+    return 'other';
   }
   if (scamCase.authorisedBy === 'someoneElse') {
     return 'unauthorised';
@@ -62,6 +65,9 @@ export function getClaimRoute(scamCase: ScamCase): ClaimRoute {
 
 /** Returns the questions whose answers change the advice for `scamCase`, in the order asked. */
 export function listQuestions({ method, authorisedBy }: ScamCase): QuestionId[] {
+  if (method === 'none') {
+    return [];
+  }
   if (method === 'directDebit' || method === 'other') {
     return ['vulnerability'];
   }

@@ -1,12 +1,13 @@
-import { format } from 'date-fns/format';
 import { EVENT_LABELS, REPLY_LABELS } from '../../content/scamHelp/labels';
-import { formatLongDate, toCalendarDate, type CalendarDate } from '../../format/calendarDate';
+import { formatLongDate, type CalendarDate } from '../../format/calendarDate';
 import { formatAmount } from './amount';
+import { splitCallTime } from './callTime';
+import { hasLoss } from './caseFacts';
 import type { BankReply, Call, CaseFile, Letter } from './records';
 import { sortByKey } from './sortByKey';
 
 /** In the order in which events of one day are listed. */
-const EVENT_TYPES = ['payment', 'discovery', 'report', 'call', 'letter', 'reply'] as const;
+const EVENT_TYPES = ['scam', 'payment', 'discovery', 'report', 'call', 'letter', 'reply'] as const;
 
 export interface TimelineEvent {
   /** The id of the call, reply or letter, for events of those types. */
@@ -24,12 +25,10 @@ function joinLines(lines: readonly string[]): string {
 }
 
 function toCallEvent(call: Call): TimelineEvent {
-  const calledAt = new Date(call.calledAt);
   return {
     id: call.id,
     type: 'call',
-    date: toCalendarDate(calledAt),
-    time: format(calledAt, 'HH:mm'),
+    ...splitCallTime(call.calledAt),
     title: EVENT_LABELS.call(call.contactName),
     detail: joinLines([call.summary, call.reference && EVENT_LABELS.reference(call.reference)]),
   };
@@ -68,7 +67,9 @@ function getSortKey({ date, type, time }: TimelineEvent): string {
 /** Returns everything that has happened in the case, oldest first. */
 export function buildTimeline({ scamCase, letters }: CaseFile, calls: readonly Call[]) {
   const { bank } = scamCase;
+  const occurredOn = hasLoss(scamCase) ? null : scamCase.occurredOn;
   const events = [
+    ...listDatedEvent('occurred', 'scam', occurredOn, EVENT_LABELS.occurred),
     ...scamCase.payments.flatMap(({ paidOn, amountPence }, index) =>
       listDatedEvent(
         `payment${index}`,

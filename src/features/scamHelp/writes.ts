@@ -15,6 +15,7 @@ import {
   createIncident,
   createScamCase,
   type BankReply,
+  type CaseBasics,
   type Incident,
   type Letter,
   type ScamCase,
@@ -82,7 +83,7 @@ export function startIncident(
 /** Stores a case for `guideIncident`, or for a new incident if that one has a case already. */
 export function addCase(
   database: LocalDatabase,
-  basics: Pick<ScamCase, 'id' | 'method' | 'bank' | 'payments'>,
+  basics: CaseBasics & { id: string },
   guideIncident: Incident,
   now: Date,
 ): Promise<void> {

@@ -109,3 +109,14 @@ test('a case keeps its own ticks after a second scam', async () => {
 
   expect(await app.findByRole('checkbox', { name: 'Done: Stop all contact' })).toBeChecked();
 });
+
+test('the case form starts with the method chosen in the guide', async () => {
+  const app = await renderGuide();
+  await app.press('What happened?');
+  await app.press('Paid by card', 'checkbox');
+  await app.press('Save');
+
+  await app.press('Start your case');
+
+  expect(await app.findByRole('radio', { name: 'Card' })).toBeChecked();
+});

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormDateField, FormTimeField } from '../../../components/DateField';
 import { FormTextField } from '../../../components/FormFields';
+import { splitCallTime, toCallTime } from '../../../features/scamHelp/callTime';
 import { callCollection } from '../../../features/scamHelp/collections';
 import { createCallFormSchema } from '../../../features/scamHelp/forms';
 import { buildDraftId } from '../../../features/scamHelp/writes';
@@ -25,14 +25,12 @@ export function CallScreen({ route }: CaseScreenProps<'ScamCall'>) {
   const now = useNow();
   const call = useRecord(callCollection, callId);
   const [id] = useState(() => callId ?? createRecordId());
-  const calledAt = call ? new Date(call.calledAt) : now;
   const draft = useDraftForm({
     draftId: buildDraftId(caseId, `call:${callId ?? 'new'}`),
     resolver: zodResolver(createCallFormSchema(clock)),
     defaultValues: {
       contactName: call?.contactName ?? '',
-      date: toCalendarDate(calledAt),
-      time: format(calledAt, 'HH:mm'),
+      ...splitCallTime(call?.calledAt ?? toCallTime(now)),
       summary: call?.summary ?? '',
       reference: call?.reference ?? '',
     },

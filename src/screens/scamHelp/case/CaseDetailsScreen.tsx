@@ -4,8 +4,7 @@ import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
-import { formatAmount } from '../../../features/scamHelp/amount';
-import { getAmountPence } from '../../../features/scamHelp/caseFacts';
+import { formatCaseName, hasLoss } from '../../../features/scamHelp/caseFacts';
 import { listDetailFields } from '../../../features/scamHelp/detailsForm';
 import { listQuestions } from '../../../features/scamHelp/rights';
 import { useQuestion, type QuestionProps } from '../shared/QuestionCard';
@@ -40,10 +39,7 @@ export function CaseDetailsScreen({ navigation, file }: CaseScreenProps<'ScamCas
         <Row
           icon="card-outline"
           title={t('caseForm.editTitle')}
-          subtitle={t('case.rowTitle', {
-            amount: formatAmount(getAmountPence(scamCase)),
-            bank: scamCase.bank,
-          })}
+          subtitle={formatCaseName(scamCase)}
           arrow="chevron"
           onPress={() => navigation.navigate('ScamCaseEdit', { caseId })}
         />
@@ -53,7 +49,7 @@ export function CaseDetailsScreen({ navigation, file }: CaseScreenProps<'ScamCas
               key={section}
               icon={icon}
               title={t(`details.sections.${section}`)}
-              subtitle={t(`details.sectionHints.${section}`)}
+              subtitle={hasLoss(scamCase) ? t(`details.sectionHints.${section}`) : undefined}
               arrow="chevron"
               onPress={() => navigation.navigate('ScamCaseSection', { caseId, section })}
             />
@@ -70,11 +66,13 @@ export function CaseDetailsScreen({ navigation, file }: CaseScreenProps<'ScamCas
           onPress={() => navigation.navigate('ScamIncident', { incidentId: scamCase.incidentId })}
         />
       </RowGroup>
-      <Section title={t('details.answers')}>
-        {listQuestions(scamCase).map((questionId) => (
-          <AnswerField key={questionId} file={file} questionId={questionId} />
-        ))}
-      </Section>
+      {hasLoss(scamCase) && (
+        <Section title={t('details.answers')}>
+          {listQuestions(scamCase).map((questionId) => (
+            <AnswerField key={questionId} file={file} questionId={questionId} />
+          ))}
+        </Section>
+      )}
     </Screen>
   );
 }

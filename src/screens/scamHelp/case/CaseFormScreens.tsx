@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod/mini';
 import { Button } from '../../../components/Button';
@@ -10,9 +10,11 @@ import { FormRadioList, FormTextField } from '../../../components/FormFields';
 import { Text } from '../../../components/Text';
 import { METHOD_LABELS } from '../../../content/scamHelp/labels';
 import { formatAmountDigits } from '../../../features/scamHelp/amount';
+import { hasLoss } from '../../../features/scamHelp/caseFacts';
 import { createCaseFormSchema } from '../../../features/scamHelp/forms';
+import { inferCaseMethod } from '../../../features/scamHelp/guide';
 import { useIncident, useToday } from '../../../features/scamHelp/hooks';
-import { PAYMENT_METHODS } from '../../../features/scamHelp/records';
+import { CASE_METHODS, PAYMENT_METHODS, type CaseMethod } from '../../../features/scamHelp/records';
 import { useRequestReminderPermission } from '../../../features/scamHelp/useDeadlineReminders';
 import { addCase, buildDraftId, updateCase } from '../../../features/scamHelp/writes';
 import { useServices } from '../../../platform/ServicesContext';
@@ -37,7 +39,9 @@ function useCaseForm(caseId: string, defaultValues: z.input<CaseFormSchema>) {
   });
 }
 
-function CaseFields({ form: { control } }: Pick<ReturnType<typeof useCaseForm>, 'form'>) {
+type CaseFormProps = Pick<ReturnType<typeof useCaseForm>, 'form'>;
+
+function PaymentFields({ form: { control } }: CaseFormProps) {
   const { t } = useTranslation('scamHelp', { keyPrefix: 'caseForm' });
   const today = useToday();
   const { fields, append, remove } = useFieldArray({ control, name: 'payments' });
@@ -85,12 +89,33 @@ function CaseFields({ form: { control } }: Pick<ReturnType<typeof useCaseForm>, 
         hint={t('bankHint')}
         autoCapitalize="words"
       />
+    </>
+  );
+}
+
+function CaseFields({ form, methods }: CaseFormProps & { methods: readonly CaseMethod[] }) {
+  const { t } = useTranslation('scamHelp', { keyPrefix: 'caseForm' });
+  const today = useToday();
+  const { control } = form;
+  const method = useWatch({ control, name: 'method' });
+  return (
+    <>
       <FormRadioList
         control={control}
         name="method"
         label={t('method')}
-        options={PAYMENT_METHODS.map((value) => ({ value, label: METHOD_LABELS[value] }))}
+        options={methods.map((value) => ({ value, label: METHOD_LABELS[value] }))}
       />
+      {method === 'none' ? (
+        <FormDateField
+          control={control}
+          name="occurredOn"
+          label={t('occurredOn')}
+          maximumDate={today}
+        />
+      ) : (
+        <PaymentFields form={form} />
+      )}
     </>
   );
 }
@@ -102,7 +127,12 @@ export function NewCaseScreen({ navigation }: ScreenProps<'ScamCaseNew'>) {
   const incident = useIncident();
   const requestPermission = useRequestReminderPermission();
   const [caseId] = useState(createRecordId);
-  const draft = useCaseForm('new', { payments: [EMPTY_PAYMENT], method: '', bank: '' });
+  const draft = useCaseForm('new', {
+    method: inferCaseMethod(incident.situations) ?? '',
+    occurredOn: '',
+    payments: [EMPTY_PAYMENT],
+    bank: '',
+  });
 
   return (
     <DraftFormScreen
@@ -112,11 +142,13 @@ export function NewCaseScreen({ navigation }: ScreenProps<'ScamCaseNew'>) {
       onSave={(basics) => addCase(database, { id: caseId, ...basics }, incident, clock.getNow())}
       onSaved={() => {
         navigation.replace('ScamCase', { caseId });
-        requestPermission();
+        if (draft.form.getValues('method') !== 'none') {
+          requestPermission();
+        }
       }}
     >
       <Text color="textSecondary">{t('intro')}</Text>
-      <CaseFields form={draft.form} />
+      <CaseFields form={draft.form} methods={CASE_METHODS} />
     </DraftFormScreen>
   );
 }
@@ -124,12 +156,14 @@ export function NewCaseScreen({ navigation }: ScreenProps<'ScamCaseNew'>) {
 export function EditCaseScreen({ file: { scamCase } }: CaseScreenProps<'ScamCaseEdit'>) {
   const { t } = useTranslation('scamHelp', { keyPrefix: 'caseForm' });
   const database = useDatabase();
+  const payments = scamCase.payments.map(({ paidOn, amountPence }) => ({
+    paidOn,
+    amount: formatAmountDigits(amountPence),
+  }));
   const draft = useCaseForm(scamCase.id, {
-    payments: scamCase.payments.map(({ paidOn, amountPence }) => ({
-      paidOn,
-      amount: formatAmountDigits(amountPence),
-    })),
     method: scamCase.method,
+    occurredOn: scamCase.occurredOn,
+    payments: hasLoss(scamCase) ? payments : [EMPTY_PAYMENT],
     bank: scamCase.bank,
   });
 
@@ -139,7 +173,8 @@ export function EditCaseScreen({ file: { scamCase } }: CaseScreenProps<'ScamCase
       draft={draft}
       onSave={(basics) => updateCase(database, scamCase.id, basics)}
     >
-      <CaseFields form={draft.form} />
+      {/* A case with a loss is not offered `none`, which would delete its payments. */}
+      <CaseFields form={draft.form} methods={hasLoss(scamCase) ? PAYMENT_METHODS : CASE_METHODS} />
     </DraftFormScreen>
   );
 }

@@ -8,6 +8,7 @@ import {
   getAmountPence,
   getLastPaymentDate,
   getRefundedPence,
+  hasLoss,
   isRefunded,
 } from '../../../features/scamHelp/caseFacts';
 import type { ScamCase } from '../../../features/scamHelp/records';
@@ -17,6 +18,17 @@ export function CaseHero({ scamCase }: { scamCase: ScamCase }) {
   const { t } = useTranslation('scamHelp', { keyPrefix: 'case' });
   const { bank, method, payments, reportedOn } = scamCase;
   const refundedPence = getRefundedPence(scamCase);
+  if (!hasLoss(scamCase)) {
+    return (
+      <HeroCard>
+        <Stack accessible gap="xs">
+          <Text variant="secondary">{formatLongDate(scamCase.occurredOn)}</Text>
+          <Text variant="headline">{METHOD_LABELS.none}</Text>
+          <Text variant="secondary">{t('noLossMessage')}</Text>
+        </Stack>
+      </HeroCard>
+    );
+  }
   return (
     <HeroCard>
       <Stack accessible gap="xs">

@@ -7,8 +7,12 @@ import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
-import { formatAmount } from '../../../features/scamHelp/amount';
-import { getAmountPence, isCaseClosed, isRefunded } from '../../../features/scamHelp/caseFacts';
+import {
+  formatCaseName,
+  hasLoss,
+  isCaseClosed,
+  isRefunded,
+} from '../../../features/scamHelp/caseFacts';
 import { listDetailFields } from '../../../features/scamHelp/detailsForm';
 import { useIncident, useToday } from '../../../features/scamHelp/hooks';
 import { getNextStep } from '../../../features/scamHelp/nextStep';
@@ -24,7 +28,7 @@ import type { CaseScreenProps } from '../shared/withCaseFile';
 import { CaseHero } from './CaseHero';
 import { ExportCaseButton } from './ExportCaseButton';
 import { NextStepCard } from './NextStepCard';
-import { CallsSection, LettersSection, RepliesSection } from './RecordSections';
+import { CallsSection, LettersSection, NotesSection, RepliesSection } from './RecordSections';
 
 export function CaseScreen({ navigation, file }: CaseScreenProps<'ScamCase'>) {
   const { t } = useTranslation('scamHelp');
@@ -35,6 +39,7 @@ export function CaseScreen({ navigation, file }: CaseScreenProps<'ScamCase'>) {
   const dialog = useDialog();
   const showError = useShowError();
   const incident = useIncident(scamCase.incidentId);
+  const isClaim = hasLoss(scamCase);
   const isClosed = isCaseClosed(scamCase);
   const questionId = isClosed ? null : findUnansweredQuestion(scamCase);
   const nextStep = getNextStep(file, useToday());
@@ -89,19 +94,30 @@ export function CaseScreen({ navigation, file }: CaseScreenProps<'ScamCase'>) {
         <NextStepCard file={file} step={nextStep} />
       )}
       {questionId && <QuestionCard file={file} questionId={questionId} />}
-      {!isClosed && <DeadlinesSection file={file} />}
+      {isClaim && !isClosed && <DeadlinesSection file={file} />}
+      {!isClaim && <NotesSection file={file} />}
       <CallsSection caseId={caseId} />
-      <RepliesSection file={file} />
+      {isClaim && <RepliesSection file={file} />}
       <LettersSection file={file} />
       <Section title={t('case.more')}>
         <RowGroup>
-          <Row
-            icon="scale-outline"
-            title={t('rights.title')}
-            subtitle={t('rights.hint')}
-            arrow="chevron"
-            onPress={() => navigation.navigate('ScamCaseRights', { caseId })}
-          />
+          {isClaim ? (
+            <Row
+              icon="scale-outline"
+              title={t('rights.title')}
+              subtitle={t('rights.hint')}
+              arrow="chevron"
+              onPress={() => navigation.navigate('ScamCaseRights', { caseId })}
+            />
+          ) : (
+            <Row
+              icon="card-outline"
+              title={t('case.addLoss')}
+              subtitle={t('case.addLossHint')}
+              arrow="chevron"
+              onPress={() => navigation.navigate('ScamCaseEdit', { caseId })}
+            />
+          )}
           {listDetailFields('purchase', scamCase).length > 0 && (
             <Row
               icon="pricetag-outline"
@@ -136,7 +152,7 @@ export function CaseScreen({ navigation, file }: CaseScreenProps<'ScamCase'>) {
         </RowGroup>
       </Section>
       <ExportCaseButton file={file} />
-      {!isClosed && (
+      {isClaim && !isClosed && (
         <Button
           label={t('case.close')}
           variant="text"
@@ -145,10 +161,7 @@ export function CaseScreen({ navigation, file }: CaseScreenProps<'ScamCase'>) {
       )}
       <DeleteButton
         label={t('case.delete')}
-        message={t('case.deleteMessage', {
-          amount: formatAmount(getAmountPence(scamCase)),
-          bank: scamCase.bank,
-        })}
+        message={t('case.deleteMessage', { caseName: formatCaseName(scamCase) })}
         onDelete={() => deleteCase(database, scamCase)}
       />
     </Screen>

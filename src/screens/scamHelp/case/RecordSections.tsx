@@ -6,16 +6,19 @@ import { Pill } from '../../../components/Pill';
 import { Row } from '../../../components/Row';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
 import { REPLY_LABELS } from '../../../content/scamHelp/labels';
 import { LETTER_TITLES } from '../../../content/scamHelp/letters/kinds';
 import { formatAmount } from '../../../features/scamHelp/amount';
+import { formatCallTime } from '../../../features/scamHelp/callTime';
 import { useCalls } from '../../../features/scamHelp/hooks';
 import { findLetter, listLetterKinds } from '../../../features/scamHelp/letters';
 import type { CaseFile, Letter } from '../../../features/scamHelp/records';
-import { formatShortDate, formatTimestamp } from '../../../format/calendarDate';
+import { formatShortDate } from '../../../format/calendarDate';
 
 /** The rest of the calls are in the timeline's virtualised list. */
 const RECENT_CALL_COUNT = 3;
+const NOTES_PREVIEW_LINE_COUNT = 4;
 
 interface LogSectionProps {
   log: 'calls' | 'replies';
@@ -48,6 +51,27 @@ function LogSection({ log, emptyIcon, isEmpty, onAdd, children }: LogSectionProp
   );
 }
 
+export function NotesSection({ file: { scamCase } }: { file: CaseFile }) {
+  const { t } = useTranslation('scamHelp');
+  const navigation = useNavigation();
+  const { id: caseId, notes } = scamCase;
+  return (
+    <Section title={t('details.sections.events')}>
+      <RowGroup>
+        <Row
+          icon="chatbox-ellipses-outline"
+          title={t(notes ? 'case.notes' : 'case.addNotes')}
+          subtitle={notes ? undefined : t('case.addNotesHint')}
+          arrow="chevron"
+          onPress={() => navigation.navigate('ScamCaseSection', { caseId, section: 'events' })}
+        >
+          {notes ? <Text numberOfLines={NOTES_PREVIEW_LINE_COUNT}>{notes}</Text> : null}
+        </Row>
+      </RowGroup>
+    </Section>
+  );
+}
+
 export function CallsSection({ caseId }: { caseId: string }) {
   const { t } = useTranslation('scamHelp', { keyPrefix: 'calls' });
   const navigation = useNavigation();
@@ -64,9 +88,7 @@ export function CallsSection({ caseId }: { caseId: string }) {
           key={id}
           icon="call-outline"
           title={contactName}
-          subtitle={
-            formatTimestamp(calledAt) + (reference && ` · ${t('reference', { reference })}`)
-          }
+          subtitle={formatCallTime(calledAt) + (reference && ` · ${t('reference', { reference })}`)}
           arrow="chevron"
           onPress={() => navigation.navigate('ScamCall', { caseId, callId: id })}
         />

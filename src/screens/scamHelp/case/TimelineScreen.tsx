@@ -19,6 +19,7 @@ import { ExportCaseButton } from './ExportCaseButton';
 const FILTERS = ['all', 'calls'] as const;
 
 const EVENT_TILES: Record<TimelineEvent['type'], { icon: IconName; tone: Tone }> = {
+  scam: { icon: 'warning-outline', tone: 'danger' },
   payment: { icon: 'cash-outline', tone: 'danger' },
   discovery: { icon: 'alert-circle-outline', tone: 'warning' },
   report: { icon: 'flag-outline', tone: 'success' },
@@ -41,7 +42,7 @@ export function TimelineScreen({ navigation, route, file }: CaseScreenProps<'Sca
       navigation.navigate('ScamCall', { caseId, callId: id });
     } else if (type === 'reply') {
       navigation.navigate('ScamReply', { caseId, replyId: id });
-    } else if (type === 'payment') {
+    } else if (type === 'scam' || type === 'payment') {
       navigation.navigate('ScamCaseEdit', { caseId });
     } else {
       navigation.navigate('ScamCaseSection', {

@@ -5,9 +5,8 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { DEADLINE_RULES } from '../../../content/scamHelp/deadlineRules';
-import { formatAmount } from '../../../features/scamHelp/amount';
 import {
-  getAmountPence,
+  formatCaseName,
   getLastPaymentDate,
   isCaseClosed,
   isRefunded,
@@ -27,10 +26,7 @@ function CaseRow({ file }: { file: CaseFile }) {
     <Row
       icon={isClosed ? 'checkmark-outline' : 'folder-open-outline'}
       tone={isClosed ? 'success' : 'primary'}
-      title={t('case.rowTitle', {
-        amount: formatAmount(getAmountPence(scamCase)),
-        bank: scamCase.bank,
-      })}
+      title={formatCaseName(scamCase)}
       subtitle={[personName, formatLongDate(getLastPaymentDate(scamCase))]
         .filter(Boolean)
         .join(' · ')}
