@@ -4,7 +4,11 @@ type FirmCheckRequest = Schemas['FirmCheckRequest'];
 
 export type FirmCheckRoutes = {
   FirmSearch: { query: string };
-  FirmContact: { firm: Pick<FirmCheckRequest, 'name' | 'referenceNumber' | 'companyNumber'> };
+  FirmContact: {
+    firm: Pick<FirmCheckRequest, 'name' | 'referenceNumber' | 'companyNumber'>;
+    /** The search that led here. */
+    query?: string;
+  };
   /** Without `result`, the check runs at once. */
   FirmResult: {
     request: FirmCheckRequest | Schemas['DomainCheckRequest'];

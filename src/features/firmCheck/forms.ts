@@ -26,12 +26,28 @@ export const contactFormSchema = z.object({
   phone: createTextSchema(40),
 });
 
+type ContactFormValues = z.output<typeof contactFormSchema>;
+
+const EMAIL_PATTERN = /^[^\s@/]+@[^\s@]+$/;
+const WEBSITE_PATTERN = /^(https?:\/\/\S+|([\w-]{2,}\.)+[a-z]{2,}(\/\S*)?)$/i;
+const PHONE_PATTERN = /^[+0(][\d\s()+-]{10,}$/;
+
+/** Returns the contact form's initial values. A search `query` that is a contact detail fills its field. */
+export function getInitialContact(query = ''): ContactFormValues {
+  const getMatchingText = (pattern: RegExp) => (pattern.test(query) ? query : '');
+  return {
+    website: getMatchingText(WEBSITE_PATTERN),
+    email: getMatchingText(EMAIL_PATTERN),
+    phone: getMatchingText(PHONE_PATTERN),
+  };
+}
+
 export const domainFormSchema = z.object({
   domain: websiteSchema.check(z.minLength(1, t('invalidWebsite'))),
 });
 
 export interface FieldError {
-  field: keyof z.output<typeof contactFormSchema>;
+  field: keyof ContactFormValues;
   message: string;
 }
 

@@ -43,6 +43,36 @@ test('says that a firm without a given contact may be a copy', () => {
   );
 });
 
+test('says when not to pay a firm that is not on the register', () => {
+  const result = createCheckResult({
+    findings: [{ code: 'firmNotOnRegister', severity: 'caution', source: 'fcaRegister' }],
+    sources: [{ source: 'domainRegistry', status: 'notCovered' }],
+  });
+
+  expect(describeVerdict(result).detail).toMatch(/investment.*don’t pay/);
+});
+
+test('says that a listed clone is not the firm whose name it uses', () => {
+  const result = createCheckResult({
+    verdict: 'risk',
+    findings: [{ code: 'warningListMatch', severity: 'danger', source: 'warningList' }],
+    warnings: [{ name: 'Acme', isClone: true, websites: [], url: 'https://www.fca.org.uk/' }],
+  });
+
+  expect(describeVerdict(result).detail).toMatch(/using a real firm’s name/);
+});
+
+test.each(['phoneMatch', 'emailMatch'] as const)('warns that a %s can be faked', (code) => {
+  expect(describeFinding({ ...FIRM_AUTHORISED, code }).detail).toContain('fake');
+});
+
+test('does not show an old domain’s row as reassuring', () => {
+  const findings = [createDomainFinding({ code: 'domainEstablished', severity: 'positive' })];
+  const source: SourceResult = { source: 'domainRegistry', status: 'found' };
+
+  expect(describeSource(source, createCheckResult({ findings })).tone).toBe('neutral');
+});
+
 test.each(['timeout', 'failed', 'notConfigured', 'notCovered', 'skipped'] as const)(
   'never shows a warning list with status %s as clear',
   (status) => {
@@ -90,4 +120,16 @@ test.each<[string, Finding, boolean]>([
   ['ended authorisation', { ...WEBSITE_MISMATCH, code: 'authorisationEnded' }, false],
 ])('decides whether to recommend the register’s contacts after %s', (_name, finding, expected) => {
   expect(canContactRegisteredFirm(createCheckResult({ findings: [finding] }))).toBe(expected);
+});
+
+test('does not recommend a registered subdomain whose domain is new', () => {
+  const result = createCheckResult({
+    findings: [createDomainFinding({ subject: 'acme.example' })],
+  });
+  const registeredFirm = result.registeredFirm && {
+    ...result.registeredFirm,
+    websites: ['uk.acme.example'],
+  };
+
+  expect(canContactRegisteredFirm({ ...result, registeredFirm })).toBe(false);
 });

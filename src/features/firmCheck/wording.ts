@@ -86,11 +86,15 @@ function getInterpolationValues({ subject = '', date, ageDays = 0 }: Finding) {
   return { subject, date: date ? formatLongDate(date) : '', age: formatAge(ageDays) };
 }
 
+/** An old domain only rules out one warning sign, so it is not shown as reassuring. */
+function getFindingTone({ code, severity }: Finding): ResultTone {
+  return code === 'domainEstablished' ? 'neutral' : SEVERITY_TONES[severity];
+}
+
 export function describeFinding(finding: Finding): Reason {
   const values = getInterpolationValues(finding);
   return {
-    // An old domain only rules out one warning sign.
-    tone: finding.code === 'domainEstablished' ? 'neutral' : SEVERITY_TONES[finding.severity],
+    tone: getFindingTone(finding),
     title: t(`finding.${finding.code}.title`, values),
     detail: t(`finding.${finding.code}.detail`, values),
   };
@@ -126,18 +130,24 @@ export function describeSource(source: SourceResult, { findings }: CheckResult):
     return { tone: 'danger', title, detail: t('authorisedWithMismatch') };
   }
   if (finding && !isUnanswered(source)) {
-    return { tone: SEVERITY_TONES[finding.severity], title, detail: summarizeFinding(finding) };
+    return { tone: getFindingTone(finding), title, detail: summarizeFinding(finding) };
   }
   const isClear = source.source === 'warningList' && source.status === 'noMatch';
   return { tone: isClear ? 'success' : 'neutral', title, detail: t(`status.${source.status}`) };
 }
 
 function summarizeResult(result: CheckResult): string {
+  if (hasFinding(result, 'warningListMatch') && result.warnings.some(({ isClone }) => isClone)) {
+    return t('summary.clone');
+  }
   if (result.verdict !== 'unknown') {
     return t(`summary.${result.verdict}`);
   }
   if (result.isRetryable) {
     return t('summary.retry', { count: result.sources.filter(hasTransientFailure).length });
+  }
+  if (hasFinding(result, 'firmNotOnRegister')) {
+    return t('summary.notOnRegister');
   }
   if (result.sources.some((source) => isUnanswered(source) || source.status === 'notCovered')) {
     return t('summary.missingData');
@@ -200,6 +210,6 @@ export function canContactRegisteredFirm(result: CheckResult): boolean {
       code === 'authorisationEnded' ||
       code === 'companyClosed' ||
       ((code === 'domainNew' || code === 'domainRecent' || code === 'domainNotRegistered') &&
-        registeredWebsites.includes(subject)),
+        registeredWebsites.some((host) => `.${host}`.endsWith(`.${subject}`))),
   );
 }

@@ -31,6 +31,9 @@ export function Findings({ result }: { result: CheckResult }) {
           <Row key={index} icon={TONE_ICONS[tone]} tone={tone} title={title} subtitle={detail} />
         ))}
       </RowGroup>
+      {result.verdict === 'ok' && (
+        <Banner title={t('result.permissionsTitle')} message={t('result.permissionsDetail')} />
+      )}
     </>
   );
 }

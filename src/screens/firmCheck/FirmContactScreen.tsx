@@ -7,7 +7,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { contactFormSchema } from '../../features/firmCheck/forms';
+import { contactFormSchema, getInitialContact } from '../../features/firmCheck/forms';
 import { formatFirmNumber } from '../../features/firmCheck/wording';
 import type { ScreenProps } from '../../routes/navigators';
 import { EMAIL_INPUT_PROPS } from '../shared/emailInputProps';
@@ -17,9 +17,9 @@ import { useCheckSubmission } from './useCheckSubmission';
 
 export function FirmContactScreen({ route }: ScreenProps<'FirmContact'>) {
   const { t } = useTranslation('firmCheck', { keyPrefix: 'contact' });
-  const { firm } = route.params;
+  const { firm, query } = route.params;
   const { control, handleSubmit, setError, setFocus } = useForm({
-    defaultValues: { website: '', email: '', phone: '' },
+    defaultValues: getInitialContact(query),
     resolver: zodResolver(contactFormSchema),
   });
   const { submitCheck, isPending, error } = useCheckSubmission(({ field, message }) =>

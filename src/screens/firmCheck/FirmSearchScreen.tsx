@@ -43,12 +43,12 @@ export function FirmSearchScreen({ navigation, route }: ScreenProps<'FirmSearch'
     if (source === 'warningList') {
       navigation.navigate('FirmResult', { request: { name } });
     } else {
-      navigation.navigate('FirmContact', { firm: { name, referenceNumber, companyNumber } });
+      navigation.navigate('FirmContact', { firm: { name, referenceNumber, companyNumber }, query });
     }
   }
 
   function selectNone(): void {
-    navigation.navigate('FirmContact', { firm: { name: query } });
+    navigation.navigate('FirmContact', { firm: { name: query }, query });
   }
 
   return (
@@ -98,12 +98,15 @@ export function FirmSearchScreen({ navigation, route }: ScreenProps<'FirmSearch'
       })}
       {isTruncated && <Text variant="secondary">{t('search.truncated')}</Text>}
       {candidates.length > 0 && (
-        <Button
-          variant="tinted"
-          label={t('search.none')}
-          trailingIcon="chevron-forward"
-          onPress={selectNone}
-        />
+        <>
+          <Text variant="secondary">{t('search.legalNames')}</Text>
+          <Button
+            variant="tinted"
+            label={t('search.none')}
+            trailingIcon="chevron-forward"
+            onPress={selectNone}
+          />
+        </>
       )}
     </Screen>
   );

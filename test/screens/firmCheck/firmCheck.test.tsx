@@ -143,6 +143,21 @@ test('checks the typed name without a number after "None of these"', async () =>
   });
 });
 
+test('carries a website typed as the search into the contact form', async () => {
+  const { app } = await openPanel({ '/firms/search': SEARCH_RESULT });
+  await search(app, 'www.acme-uk.example');
+
+  await app.press('None of these');
+
+  expect(app.getByLabelText('Their website')).toHaveDisplayValue('www.acme-uk.example');
+});
+
+test('says under "Looks OK" that the firm’s permissions were not checked', async () => {
+  const { app } = await checkAcme(createCheckResult({ verdict: 'ok' }));
+
+  expect(await app.findByText('Check it’s allowed to offer this')).toBeOnTheScreen();
+});
+
 test('shows a refused website beside its field and keeps the text', async () => {
   const { app } = await checkAcme(createProblem(400, 'invalidWebsite'), 'acme');
 
