@@ -42,7 +42,6 @@ function LinkRow({ link }: { link: LinkDestination }) {
       />
       {domain !== null && (
         <View style={styles.action}>
-          {' '}
           <Button
             variant="tinted"
             isCompact

@@ -36,6 +36,17 @@ describe('the result', () => {
     expect(app.queryByText('Check this website')).toBeNull();
   });
 
+  test('has no text outside a Text element, which React Native cannot draw', async () => {
+    const app = await checkText(PARCEL_SCAM);
+    await app.findByText('Check this website');
+
+    const viewChildren = app.root
+      .findAll((node) => String(node.type) === 'View')
+      .flatMap((view) => view.children);
+
+    expect(viewChildren.filter((child) => typeof child === 'string')).toEqual([]);
+  });
+
   test('makes no request and opens no link', async () => {
     const phone = createPhone();
     const fetch = jest.spyOn(phone, 'fetch');
