@@ -3,6 +3,7 @@ import { normalizeText } from '../../src/features/messageCheck/text/normalizeTex
 import type { LabelledRow } from './readRows';
 
 const CONVERSATIONAL_GROUPS = [
+  'conversational',
   'family',
   'investment',
   'job',
