@@ -12,14 +12,15 @@ import (
 	"hearthwatch/server/internal/provider/rdap"
 )
 
+// firmConfig has no default URL for a source without a key, so that no source is contacted unless it is configured.
 type firmConfig struct {
 	RegisterURL       string `env:"FCA_REGISTER_URL" envDefault:"https://register.fca.org.uk/services/V0.1"`
 	RegisterEmail     string `env:"FCA_REGISTER_EMAIL"`
 	RegisterKey       string `env:"FCA_REGISTER_KEY"`
-	WarningFeedURL    string `env:"FCA_WARNING_FEED_URL" envDefault:"https://www.fca.org.uk/news/warnings/rss.xml"`
+	WarningFeedURL    string `env:"FCA_WARNING_FEED_URL"`
 	CompaniesHouseURL string `env:"COMPANIES_HOUSE_URL" envDefault:"https://api.company-information.service.gov.uk"`
 	CompaniesHouseKey string `env:"COMPANIES_HOUSE_KEY"`
-	RDAPBootstrapURL  string `env:"RDAP_BOOTSTRAP_URL" envDefault:"https://data.iana.org/rdap/dns.json"`
+	RDAPBootstrapURL  string `env:"RDAP_BOOTSTRAP_URL"`
 }
 
 func newFirmDependencies(config firmConfig, logger *slog.Logger) (firm.Dependencies, error) {
@@ -30,8 +31,8 @@ func newFirmDependencies(config firmConfig, logger *slog.Logger) (firm.Dependenc
 		Register:       firm.UnconfiguredRegister{},
 		WarningArchive: firm.UnconfiguredRegister{},
 		Companies:      firm.UnconfiguredRegister{},
-		WarningFeed:    fcawarnings.New(config.WarningFeedURL, time.Now),
-		Domains:        rdap.New(config.RDAPBootstrapURL, rdap.NewPublicTransport(), time.Now),
+		WarningFeed:    firm.UnconfiguredFeed{},
+		Domains:        firm.UnconfiguredDomainSource{},
 	}
 
 	if config.RegisterKey == "" {
@@ -44,6 +45,16 @@ func newFirmDependencies(config firmConfig, logger *slog.Logger) (firm.Dependenc
 		logUnconfigured(logger, "Companies House")
 	} else {
 		dependencies.Companies = companieshouse.New(companieshouse.Config{BaseURL: config.CompaniesHouseURL, Key: config.CompaniesHouseKey}, time.Now)
+	}
+	if config.WarningFeedURL == "" {
+		logUnconfigured(logger, "FCA warning feed")
+	} else {
+		dependencies.WarningFeed = fcawarnings.New(config.WarningFeedURL, time.Now)
+	}
+	if config.RDAPBootstrapURL == "" {
+		logUnconfigured(logger, "RDAP")
+	} else {
+		dependencies.Domains = rdap.New(config.RDAPBootstrapURL, rdap.NewPublicTransport(), time.Now)
 	}
 	return dependencies, nil
 }

@@ -6,19 +6,24 @@ import (
 	"net/http/httptest"
 	"testing"
 
+	"github.com/caarlos0/env/v11"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"hearthwatch/server/internal/firm"
 )
 
-func TestRegistersWithoutKeysAreUnconfigured(t *testing.T) {
-	dependencies, err := newFirmDependencies(firmConfig{}, slog.New(slog.DiscardHandler))
+func TestDefaultSettingsLeaveEveryFirmSourceUnconfigured(t *testing.T) {
+	config, err := env.ParseAsWithOptions[firmConfig](env.Options{Environment: map[string]string{}})
+	require.NoError(t, err)
+
+	dependencies, err := newFirmDependencies(config, slog.New(slog.DiscardHandler))
 
 	require.NoError(t, err)
-	assert.Equal(t, firm.UnconfiguredRegister{}, dependencies.Register)
-	assert.Equal(t, firm.UnconfiguredRegister{}, dependencies.WarningArchive)
-	assert.Equal(t, firm.UnconfiguredRegister{}, dependencies.Companies)
+	assert.Equal(t, firm.Dependencies{
+		Register: firm.UnconfiguredRegister{}, WarningArchive: firm.UnconfiguredRegister{}, Companies: firm.UnconfiguredRegister{},
+		WarningFeed: firm.UnconfiguredFeed{}, Domains: firm.UnconfiguredDomainSource{},
+	}, dependencies)
 }
 
 func TestRegisterKeyWithoutEmailIsRefused(t *testing.T) {

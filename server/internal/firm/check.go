@@ -1,6 +1,7 @@
 package firm
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"slices"
@@ -40,23 +41,24 @@ func (s *Service) checkSubject(ctx context.Context, checked subject) (api.FirmCh
 	return answers.buildResult(s.core.Clock.Now()), nil
 }
 
-// askWarningList reads the stored feed, then the archive unless the feed names the subject.
+// askWarningList reads the stored feed and the archive in parallel, so that neither uses up the other's time.
 func (s *Service) askWarningList(ctx context.Context, checked subject) (warningAnswer, error) {
 	sourceContext, cancel := context.WithTimeout(ctx, warningListTimeout)
 	defer cancel()
 
-	polledAt, listErr := s.refreshStaleFeed(sourceContext)
-	warnings, err := s.findWarningsByKeys(ctx, checked.listMatchKeys())
+	var archivedWarnings []Warning
+	var archiveErr error
+	var group sync.WaitGroup
+	group.Go(func() { archivedWarnings, archiveErr = s.searchArchive(sourceContext, checked) })
+	polledAt, feedErr := s.refreshStaleFeed(sourceContext)
+	storedWarnings, err := s.findWarningsByKeys(ctx, checked.listMatchKeys())
+	group.Wait()
 	if err != nil {
 		return warningAnswer{}, err
 	}
-	if !slices.ContainsFunc(warnings, checked.isNamedBy) {
-		archivedWarnings, archiveErr := s.searchArchive(sourceContext, checked)
-		warnings = append(warnings, archivedWarnings...)
-		if archiveErr != nil {
-			listErr = archiveErr
-		}
-	}
+
+	warnings := slices.Concat(storedWarnings, archivedWarnings)
+	listErr := cmp.Or(archiveErr, feedErr)
 	if slices.ContainsFunc(warnings, checked.isNamedBy) {
 		listErr = nil
 	}

@@ -179,6 +179,14 @@ func TestResultUsesTheRegistersOwnDetails(t *testing.T) {
 	assert.Equal(t, []string{"0113 496 0001"}, result.RegisteredFirm.Phones)
 }
 
+func TestResultListsTradingNamesOtherThanTheRegisteredName(t *testing.T) {
+	_, client := startServer(t)
+
+	result := checkNorthgate(client, "northgate.example")
+
+	assert.Equal(t, &[]string{"Larchmont Bonds", "Northgate Direct"}, result.RegisteredFirm.TradingNames)
+}
+
 func TestEachSourceHasATimeAndAnOfficialPage(t *testing.T) {
 	_, client := startServer(t)
 

@@ -103,11 +103,21 @@ func convertRegisteredFirm(record *Record) *api.RegisteredFirm {
 	return &api.RegisteredFirm{
 		ReferenceNumber: record.Number,
 		Name:            record.Name,
+		TradingNames:    listTradingNames(*record),
 		Status:          record.Status,
 		Notices:         append([]string{}, record.Notices...),
 		Websites:        formatSites(parseSites(record.Websites)),
 		Phones:          phones,
 	}
+}
+
+// listTradingNames returns the trading names that differ from the registered name, or nil if none does.
+func listTradingNames(record Record) *[]string {
+	names := slices.DeleteFunc(slices.Clone(record.TradingNames), func(name string) bool { return getNameKey(name) == getNameKey(record.Name) })
+	if len(names) == 0 {
+		return nil
+	}
+	return &names
 }
 
 func convertWarnings(warnings []Warning) []api.FirmWarning {

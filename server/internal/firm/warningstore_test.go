@@ -90,3 +90,31 @@ func TestCheckPollsAStaleFeedFirst(t *testing.T) {
 
 	assert.Equal(t, api.FirmVerdictRisk, checkDomain(client, "apex.example").Verdict)
 }
+
+// blockingFeed answers only once the archive has been searched, and otherwise times out.
+type blockingFeed struct{ archiveSearched chan struct{} }
+
+func (f blockingFeed) ListWarnings(ctx context.Context) ([]firm.Warning, error) {
+	select {
+	case <-f.archiveSearched:
+		return nil, nil
+	case <-ctx.Done():
+		return nil, ctx.Err()
+	}
+}
+
+func (f blockingFeed) SearchWarnings(context.Context, string) (firm.Page[firm.Warning], error) {
+	close(f.archiveSearched)
+	return firm.Page[firm.Warning]{}, nil
+}
+
+func TestArchiveIsSearchedWithoutWaitingForTheFeed(t *testing.T) {
+	feed := blockingFeed{archiveSearched: make(chan struct{})}
+	_, client := startServer(t, func(dependencies *server.Dependencies) {
+		dependencies.Firm.WarningFeed, dependencies.Firm.WarningArchive = feed, feed
+	})
+
+	result := checkDomain(client, "apex.example")
+
+	assert.Equal(t, api.FirmSourceStatusNoMatch, getStatuses(result.Sources)["warningList"])
+}

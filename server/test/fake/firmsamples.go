@@ -54,7 +54,7 @@ var sampleFirms = []firm.Record{
 	{
 		Number: "999001", Name: "Northgate Capital Ltd", Standing: firm.StandingCurrent, Status: "Authorised", Location: "LS1 9ZZ",
 		CompanyNumber: "09990001", Websites: []string{"www.northgate.example"}, Phones: []string{"+441134960001"},
-		TradingNames: []string{"Larchmont Bonds", "Northgate Direct"},
+		TradingNames: []string{"Larchmont Bonds", "Northgate Capital", "Northgate Direct"},
 	},
 	{
 		Number: "999003", Name: "Harbourlight Investments Ltd", Standing: firm.StandingEnded, Status: "No longer authorised", Location: "BS1 9ZZ",

@@ -16,7 +16,7 @@ export function RegisterDetails({ result }: { result: CheckResult }) {
   if (result.registeredFirm === undefined) {
     return null;
   }
-  const { name, notices, websites, phones } = result.registeredFirm;
+  const { name, tradingNames, notices, websites, phones } = result.registeredFirm;
 
   return (
     <>
@@ -46,6 +46,7 @@ export function RegisterDetails({ result }: { result: CheckResult }) {
                 <Text selectable>{website}</Text>
               </Row>
             ))}
+            {tradingNames && <Row title={t('tradingNames')} subtitle={tradingNames.join(', ')} />}
           </RowGroup>
           <Text variant="secondary">{t('registerDetail')}</Text>
         </Section>

@@ -193,6 +193,12 @@ test('returns to the form to add a missing contact', async () => {
   expect(await app.findByRole('button', { name: 'Check this firm' })).toBeOnTheScreen();
 });
 
+test('lists the firm’s trading names', async () => {
+  const { app } = await checkAcme(createCheckResult());
+
+  expect(await app.findByText('Acme Direct, Acme Online')).toBeOnTheScreen();
+});
+
 test('calls the number on the register', async () => {
   const { app } = await checkAcme(createCheckResult({ verdict: 'ok' }));
 
