@@ -45,6 +45,14 @@ export const SCAM_KINDS = {
     name: 'Threat or fake fine',
     description: 'They frighten you into paying before you can check.',
   },
+  romance: {
+    name: 'Romance scam',
+    description: 'Someone you’ve only met online wins your trust, then needs money.',
+  },
+  purchase: {
+    name: 'Buying or selling scam',
+    description: 'The goods, home or buyer don’t exist, and any money you send is lost.',
+  },
   payment: {
     name: 'Payment scam',
     description: 'They pose as someone you trust so that you pay the wrong person.',
