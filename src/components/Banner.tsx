@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { getToneColors, type Tone } from '../theme/themes';
 import { radius, sizes, spacing } from '../theme/tokens';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextLink, type TextLinkProps } from './TextLink';
@@ -22,6 +23,7 @@ const TONE_ICONS: Record<Tone, IconName> = {
 interface BannerProps {
   /** A `danger` banner is announced when it appears. */
   tone?: Tone;
+  /** Large text takes its space. */
   icon?: IconName;
   title?: string;
   message?: string;
@@ -43,6 +45,7 @@ export function Banner({
 }: BannerProps) {
   const { t } = useTranslation('common');
   const { tint } = getToneColors(useTheme(), tone);
+  const isLargeText = useIsLargeText();
   const isAlert = tone === 'danger';
   useAnnouncement(...(isAlert ? [title, message] : []));
   const { viewRef, scrollIntoView } = useScrollIntoView();
@@ -53,7 +56,7 @@ export function Banner({
   }, [scrollsIntoView, scrollIntoView]);
   return (
     <View ref={viewRef} style={[styles.banner, { backgroundColor: tint }]}>
-      <Icon name={icon ?? TONE_ICONS[tone]} color={tone} />
+      {!isLargeText && <Icon name={icon ?? TONE_ICONS[tone]} color={tone} />}
       <View style={styles.content}>
         <View accessible role={isAlert ? 'alert' : undefined} style={styles.text}>
           {title ? (
