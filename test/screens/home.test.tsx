@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+import { checkEmails, createCheckedAccount, createProfile } from '../support/breachSetup';
 import { renderApp } from '../support/renderApp';
 import { renderSignedInApp, setUpServer } from '../support/setUpServer';
 
@@ -48,6 +49,17 @@ test('Home says when the phone is offline', async () => {
   const app = await renderApp(phone);
 
   expect(await app.findByText('You’re offline')).toBeOnTheScreen();
+});
+
+test('Home leads to the unhandled alerts of a managed profile', async () => {
+  const account = await createCheckedAccount(getServer(), 'carer@example.com');
+  const nan = await createProfile(account, 'Nan', ['varied-nan@example.com'], { managed: true });
+  await checkEmails(account, nan.emailIds);
+  const app = await renderSignedInApp(getServer(), account);
+
+  await app.press('Nan has 9 breaches to deal with');
+
+  expect(await app.findByRole('tab', { name: 'To do (9)' })).toBeOnTheScreen();
 });
 
 test('159 is two taps from Home', async () => {

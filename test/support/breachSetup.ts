@@ -67,3 +67,8 @@ export async function createWatchedAccount(server: TestServer, address: string) 
 export function setBreachTimeout(server: TestServer, isEnabled: boolean): Promise<void> {
   return server.console.post('/timeouts', { provider: 'breaches', enabled: String(isEnabled) });
 }
+
+/** Ends the session on the server, as its expiry would. */
+export async function revokeSession({ api }: TestAccount): Promise<void> {
+  await unwrapResponse(api.DELETE('/session'));
+}

@@ -47,6 +47,23 @@ export function isHandled({ state }: Pick<AlertDetail, 'state'>): boolean {
   return state === 'handled';
 }
 
+/** `alertsDeleted` is no all-clear: a deleted alert may never have been handled. */
+export type ResultStatus = 'nothingFound' | 'found' | 'alertsDeleted' | 'allHandled';
+
+/** Summarises the last check of `email`. `alerts` are that email's remaining alerts. */
+export function getResultStatus(
+  { breachCount }: Schemas['Email'],
+  alerts: readonly AlertDetail[],
+): ResultStatus {
+  if (breachCount === 0) {
+    return 'nothingFound';
+  }
+  if (!alerts.every(isHandled)) {
+    return 'found';
+  }
+  return alerts.length < breachCount ? 'alertsDeleted' : 'allHandled';
+}
+
 function isSevere(breach: Schemas['Breach']): boolean {
   return (
     getBreachOrigin(breach) === 'malware' ||

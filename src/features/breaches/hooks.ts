@@ -13,6 +13,10 @@ export function useAlerts(): AlertDetail[] {
   return useMemo(() => getAlertDetails(overview), [overview]);
 }
 
+export function useEmailAlerts(emailId: string): AlertDetail[] {
+  return useAlerts().filter(({ email }) => email.id === emailId);
+}
+
 export function useAlert(alertId: string): AlertDetail | undefined {
   return useAlerts().find(({ id }) => id === alertId);
 }

@@ -33,6 +33,14 @@ export const profileFormSchema = z
 
 export type ProfileFormValues = z.infer<typeof profileFormSchema>;
 
+export function getProfileDraftId(profileId: string): string {
+  return `profile:${profileId}`;
+}
+
+export function getEmailDraftId(profileId: string): string {
+  return `email:${profileId}`;
+}
+
 export const addEmailFormSchema = z.object({
   profileId: z.string(),
   address: emailAddressSchema,

@@ -4,11 +4,12 @@ import { useServices } from '../../platform/ServicesContext';
 import { deleteRecord } from '../../storage/changes';
 import { useDatabase } from '../../storage/hooks';
 import { createRecordId } from '../../storage/recordId';
+import { draftCollection } from '../../storage/useDraftForm';
 import { getResponsePackDeletions } from '../breaches/responsePack';
 import { getCheckupDeletions } from '../checkup/storage';
 import { useOverviewMutation, useRefreshOverview } from '../overview/useOverview';
 import { useApi } from '../session/hooks';
-import type { ProfileFormValues } from './forms';
+import { getEmailDraftId, getProfileDraftId, type ProfileFormValues } from './forms';
 import { OWN_PROFILE_ID, profileCollection } from './localProfile';
 import { getEmails, type Profile } from './profiles';
 import { registerProfile, uploadProfile } from './registerProfile';
@@ -58,6 +59,8 @@ export function useDeleteProfile() {
       const emailIds = getEmails(profile).map(({ id }) => id);
       await database.write([
         deleteRecord(profileCollection, profile.id),
+        deleteRecord(draftCollection, getProfileDraftId(profile.id)),
+        deleteRecord(draftCollection, getEmailDraftId(profile.id)),
         ...getCheckupDeletions(database, profile.id),
         ...getResponsePackDeletions(database, emailIds),
       ]);

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useServices } from '../../platform/ServicesContext';
 import { useNotificationPermission } from '../../platform/useNotificationPermission';
 import { useDatabase } from '../../storage/hooks';
-import { useOverview } from '../overview/useOverview';
+import { useOverview, useRefreshOverview } from '../overview/useOverview';
 import { useApi, useIsSignedIn } from '../session/hooks';
 import { pushRegistrationCollection, syncPushToken } from './pushRegistration';
 import { hasWatchConsent } from './status';
@@ -43,13 +43,16 @@ function usePushRegistration(): void {
 export function useWatchLifecycle(): void {
   const { notifications } = useServices();
   const navigation = useNavigation();
+  const refreshOverview = useRefreshOverview();
 
   usePushRegistration();
   useEffect(
     () =>
-      notifications.subscribeToTaps('push', () =>
-        navigation.navigate('Alerts', undefined, { pop: true }),
-      ),
-    [navigation, notifications],
+      notifications.subscribeToTaps('push', () => {
+        // The cached overview predates the alert that the push announced.
+        void refreshOverview();
+        navigation.navigate('Alerts', undefined, { pop: true });
+      }),
+    [navigation, notifications, refreshOverview],
   );
 }

@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListScreen } from '../../components/ListScreen';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { SkeletonRows } from '../../components/Skeleton';
 import { isHandled } from '../../features/breaches/alerts';
 import { useAlerts } from '../../features/breaches/hooks';
 import { useOverview } from '../../features/overview/useOverview';
@@ -21,14 +22,16 @@ import { useMarkHandled } from './useMarkHandled';
 
 const ALL_PROFILES = 'all';
 
-export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>) {
+export function AlertsScreen({ navigation, route }: ScreenProps<'Alerts'>) {
   const { t } = useTranslation('breaches');
   const isSignedIn = useIsSignedIn();
-  const { data: overview, refetch } = useOverview();
+  const { data: overview, refetch, isFetching } = useOverview();
   const alerts = useAlerts();
   const { markHandled, isPending } = useMarkHandled();
   const [filter, setFilter] = useState<'open' | 'handled'>('open');
-  const [selectedProfileId, setSelectedProfileId] = useState(ALL_PROFILES);
+  const [selectedProfileId, setSelectedProfileId] = useState(
+    route.params?.serverProfileId ?? ALL_PROFILES,
+  );
   const onRefresh = isSignedIn ? refetch : undefined;
 
   if (overview === undefined) {
@@ -46,20 +49,25 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>) {
       </Screen>
     );
   }
+  // An empty list is an all-clear, so it is not shown while a newer overview is on its way.
   if (alerts.length === 0) {
     return (
       <Screen title={t('inbox.title')} onRefresh={onRefresh}>
         <SavedCopyNotice />
         <WatchNotices />
-        <EmptyState
-          icon="notifications-outline"
-          title={t('inbox.emptyTitle')}
-          message={t('inbox.emptyMessage')}
-          action={{
-            label: t('inbox.checkEmail'),
-            onPress: () => navigation.navigate('BreachCheck'),
-          }}
-        />
+        {isFetching ? (
+          <SkeletonRows />
+        ) : (
+          <EmptyState
+            icon="notifications-outline"
+            title={t('inbox.emptyTitle')}
+            message={t('inbox.emptyMessage')}
+            action={{
+              label: t('inbox.checkEmail'),
+              onPress: () => navigation.navigate('BreachCheck'),
+            }}
+          />
+        )}
       </Screen>
     );
   }
@@ -111,12 +119,16 @@ export function AlertsScreen({ navigation }: ScreenProps<'Alerts'>) {
       listHeader={listHeader}
       listFooter={listedAlerts.length > 0 && <BreachCredit />}
       emptyState={
-        <EmptyState
-          icon={isOpenFilter ? 'checkmark' : 'file-tray-outline'}
-          tone={isOpenFilter ? 'success' : 'primary'}
-          title={t(`inbox.empty.${filter}.title`)}
-          message={t(`inbox.empty.${filter}.message`)}
-        />
+        isFetching ? (
+          <SkeletonRows />
+        ) : (
+          <EmptyState
+            icon={isOpenFilter ? 'checkmark' : 'file-tray-outline'}
+            tone={isOpenFilter ? 'success' : 'primary'}
+            title={t(`inbox.empty.${filter}.title`)}
+            message={t(`inbox.empty.${filter}.message`)}
+          />
+        )
       }
       footer={
         isOpenFilter &&

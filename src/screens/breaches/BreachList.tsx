@@ -7,33 +7,32 @@ import { FactList } from '../../components/FactList';
 import { ListScreen } from '../../components/ListScreen';
 import { Text } from '../../components/Text';
 import { VerdictPanel } from '../../components/VerdictPanel';
-import { isHandled, sortByUrgency } from '../../features/breaches/alerts';
-import { useAlerts } from '../../features/breaches/hooks';
+import { getResultStatus, isHandled, sortByUrgency } from '../../features/breaches/alerts';
+import { useEmailAlerts } from '../../features/breaches/hooks';
 import { formatLongDate, formatTimestamp } from '../../format/calendarDate';
 import { AlertRow } from './AlertRow';
 import { BreachCredit } from './BreachCredit';
 import { SavedCopyNotice } from './OverviewStates';
+import { RESULT_APPEARANCES } from './resultAppearance';
 import { useMarkHandled } from './useMarkHandled';
 
 export function BreachList({ email, checkedAt }: { email: Schemas['Email']; checkedAt: string }) {
   const { t } = useTranslation('breaches');
   const { markHandled, isPending } = useMarkHandled();
-  const alerts = sortByUrgency(useAlerts().filter((alert) => alert.email.id === email.id));
+  const alerts = sortByUrgency(useEmailAlerts(email.id));
   const openAlerts = alerts.filter((alert) => !isHandled(alert));
   const deletedCount = email.breachCount - alerts.length;
-  const isNothingFound = email.breachCount === 0;
-  const hasOpenAlerts = openAlerts.length > 0;
-  const foundMessage = hasOpenAlerts ? t('results.found') : t('results.allHandled');
+  const status = getResultStatus(email, alerts);
 
   const listHeader = (
     <>
       <SavedCopyNotice />
       <VerdictPanel
-        tone={hasOpenAlerts ? 'danger' : 'success'}
+        tone={RESULT_APPEARANCES[status].tone}
         title={t('breachCount', { count: email.breachCount })}
-        message={isNothingFound ? t('results.nothingFound') : foundMessage}
+        message={t(`results.${status}`)}
       />
-      {isNothingFound && (
+      {status === 'nothingFound' && (
         <Banner
           tone="warning"
           title={t('results.caveatTitle')}

@@ -11,11 +11,13 @@ import { VerdictPanel } from '../../components/VerdictPanel';
 import { findEmail, includesCheck } from '../../features/breaches/alerts';
 import { useCheckEmail } from '../../features/breaches/hooks';
 import { useOverview } from '../../features/overview/useOverview';
+import { useRequireSignIn } from '../../features/session/useRequireSignIn';
 import { formatLongDate, toCalendarDate } from '../../format/calendarDate';
 import { useNow } from '../../platform/useNow';
 import type { ScreenProps } from '../../routes/navigators';
 import { LoadError } from '../shared/errorViews';
 import { BreachList } from './BreachList';
+import { OverviewPlaceholder } from './OverviewStates';
 
 export function BreachResultsScreen({ route }: ScreenProps<'BreachResults'>) {
   const { t } = useTranslation('breaches', { keyPrefix: 'results' });
@@ -24,6 +26,7 @@ export function BreachResultsScreen({ route }: ScreenProps<'BreachResults'>) {
   const email = findEmail(overview.data, emailId);
   const check = useCheckEmail();
   const { mutate: runCheck } = check;
+  const requireSignIn = useRequireSignIn();
 
   useEffect(() => {
     if (runsCheck) {
@@ -31,9 +34,15 @@ export function BreachResultsScreen({ route }: ScreenProps<'BreachResults'>) {
     }
   }, [emailId, runCheck, runsCheck]);
 
+  async function retryCheck(): Promise<void> {
+    if (await requireSignIn()) {
+      runCheck(emailId);
+    }
+  }
+
   // `freeCheckUsed` means that an earlier request succeeded, perhaps one whose reply was lost.
   if (check.isError && getProblemCode(check.error) !== 'freeCheckUsed') {
-    return <CheckFailure error={check.error} onRetry={() => runCheck(emailId)} />;
+    return <CheckFailure error={check.error} onRetry={retryCheck} />;
   }
   const isAwaitingResults = check.isError && overview.isFetching;
   if ((runsCheck && check.isIdle) || check.isPending || isAwaitingResults) {
@@ -48,18 +57,15 @@ export function BreachResultsScreen({ route }: ScreenProps<'BreachResults'>) {
   if (runsCheck && overview.isError && !includesCheck(email, check.data)) {
     return (
       <Screen title={t('title')}>
-        <LoadError
-          error={overview.error}
-          onRetry={overview.refetch}
-          isRetrying={overview.isFetching}
-        />
+        <OverviewPlaceholder />
       </Screen>
     );
   }
   if (email?.lastCheckedAt === undefined) {
+    const message = email?.freeCheckUsed ? t('alreadyCheckedMessage') : t('missingMessage');
     return (
       <Screen title={t('title')}>
-        <EmptyState icon="mail-outline" title={t('missingTitle')} message={t('missingMessage')} />
+        <EmptyState icon="mail-outline" title={t('missingTitle')} message={message} />
       </Screen>
     );
   }

@@ -34,7 +34,7 @@ export function EmailBreachPanel({ profileId }: { profileId?: string }) {
   const listedProfiles = (selectedProfile ? [selectedProfile] : profiles).filter(
     (profile) => getEmails(profile).length > 0,
   );
-  const addAction = { label: t('addEmail'), onPress: () => addEmail(selectedProfile) };
+  const addAction = { label: t('addEmail'), onPress: () => addEmail(selectedProfile, 'check') };
 
   if (listedProfiles.length === 0) {
     return (

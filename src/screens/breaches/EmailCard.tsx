@@ -8,12 +8,13 @@ import { useCardStyles } from '../../components/Card';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { isHandled } from '../../features/breaches/alerts';
-import { useAlerts } from '../../features/breaches/hooks';
+import { getResultStatus } from '../../features/breaches/alerts';
+import { useEmailAlerts } from '../../features/breaches/hooks';
 import { useRequireSignIn } from '../../features/session/useRequireSignIn';
 import { formatCheckDay } from '../../features/watch/status';
 import { useNow } from '../../platform/useNow';
 import { spacing } from '../../theme/tokens';
+import { RESULT_APPEARANCES } from './resultAppearance';
 
 interface EmailCardProps {
   email: Schemas['Email'];
@@ -68,9 +69,7 @@ export function EmailResultRow({ email }: { email: Schemas['Email'] }) {
   const { t } = useTranslation('breaches');
   const navigation = useNavigation();
   const now = useNow();
-  const hasOpenAlert = useAlerts().some(
-    (alert) => alert.email.id === email.id && !isHandled(alert),
-  );
+  const alerts = useEmailAlerts(email.id);
 
   if (email.lastCheckedAt === undefined) {
     const subtitle = email.canCheck ? t('check.notChecked') : t('check.noResults');
@@ -78,8 +77,7 @@ export function EmailResultRow({ email }: { email: Schemas['Email'] }) {
   }
   return (
     <Row
-      icon={hasOpenAlert ? 'warning-outline' : 'checkmark'}
-      tone={hasOpenAlert ? 'danger' : 'success'}
+      {...RESULT_APPEARANCES[getResultStatus(email, alerts)]}
       title={email.address}
       subtitle={t('check.checked', {
         result: t('breachCount', { count: email.breachCount }),

@@ -8,6 +8,7 @@ import { useOverview } from '../../features/overview/useOverview';
 import { OWN_PROFILE_ID } from '../../features/profiles/localProfile';
 import { useIsSignedIn } from '../../features/session/hooks';
 import type { TabScreenProps } from '../../routes/navigators';
+import { SavedCopyNotice } from '../breaches/OverviewStates';
 import { ScoreHero } from '../checkup/ScoreHero';
 import { TopActions } from '../checkup/TopActions';
 import { NextDeadlineSection } from '../scamHelp/NextDeadlineSection';
@@ -15,14 +16,16 @@ import { PeopleRows } from '../shared/PeopleRows';
 import { BackupReminder } from '../tools/backup/BackupReminder';
 import { WatchNotices } from '../watch/WatchNotices';
 import { WatchHeroRow, WatchStatusRow } from '../watch/WatchStatusRow';
-import { ConnectionNotice, UnreadableRecordsNotice } from './HomeNotices';
+import { ManagedAlerts } from './ManagedAlerts';
 import { QuickActions } from './QuickActions';
+import { UnreadableRecordsNotice } from './UnreadableRecordsNotice';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
   const { t } = useTranslation('home');
   const { data: overview, refetch } = useOverview();
   const isSignedIn = useIsSignedIn();
   const hasScore = useCheckup(OWN_PROFILE_ID).score !== null;
+  const hasSubscription = overview?.subscription !== undefined;
 
   return (
     <Screen
@@ -48,13 +51,15 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
       <ScoreHero>
         <WatchHeroRow />
       </ScoreHero>
-      <ConnectionNotice />
+      <SavedCopyNotice offlineMessage={t('offlineMessage')} />
       <WatchNotices />
-      {!hasScore && <WatchStatusRow />}
+      {!hasScore && hasSubscription && <WatchStatusRow />}
       <NextDeadlineSection />
       <TopActions />
+      <ManagedAlerts />
       <BackupReminder />
       <QuickActions />
+      {!hasScore && !hasSubscription && <WatchStatusRow />}
       <PeopleRows />
     </Screen>
   );

@@ -8,6 +8,7 @@ import { Section } from '../../components/Section';
 import { hasActivePlan, useOverview } from '../../features/overview/useOverview';
 import type { Subscription } from '../../features/plan/subscription';
 import { useServices } from '../../platform/ServicesContext';
+import { SavedCopyNotice } from '../breaches/OverviewStates';
 import { PlanBenefits } from './PlanBenefits';
 import { BillingNotice, SeatLimitNotice } from './PlanNotices';
 import { PlanSeats } from './PlanSeats';
@@ -28,6 +29,7 @@ export function CurrentPlan({ subscription }: { subscription: Subscription }) {
   return (
     <Screen title={t('title')} onRefresh={refetch}>
       <PlanSummaryCard subscription={subscription} />
+      <SavedCopyNotice />
       <BillingNotice subscription={subscription} />
       <SeatLimitNotice subscription={subscription} />
       {hasActivePlan(overview) && overview?.watch.state === 'off' && (

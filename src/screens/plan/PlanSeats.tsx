@@ -11,6 +11,7 @@ import type { Subscription } from '../../features/plan/subscription';
 import { useSeatMutation } from '../../features/plan/useSeatMutation';
 import { isOwnProfile, type Profile } from '../../features/profiles/profiles';
 import { useProfiles } from '../../features/profiles/useProfiles';
+import { useRequireSignIn } from '../../features/session/useRequireSignIn';
 import { getProfileLabel } from '../profiles/getProfileLabel';
 import { useShowError } from '../shared/errorViews';
 
@@ -59,6 +60,7 @@ function ManagedSeatRow({ profile, seat }: { profile: Profile; seat?: Schemas['S
   const { t } = useTranslation('plan');
   const dialog = useDialog();
   const showError = useShowError();
+  const requireSignIn = useRequireSignIn();
   const mutation = useSeatMutation(profile);
   const name = profile.displayName;
 
@@ -80,7 +82,7 @@ function ManagedSeatRow({ profile, seat }: { profile: Profile; seat?: Schemas['S
   }
 
   async function setSeated(isSeated: boolean) {
-    if (isSeated || (await confirmRelease())) {
+    if ((isSeated || (await confirmRelease())) && (await requireSignIn())) {
       mutation.mutate(isSeated, { onError: reportError });
     }
   }

@@ -8,7 +8,7 @@ import { FormCheckbox, FormChoiceField, FormTextField } from '../../components/F
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/ToastProvider';
 import { describeError } from '../../features/errors/describeError';
-import { addEmailFormSchema } from '../../features/profiles/forms';
+import { addEmailFormSchema, getEmailDraftId } from '../../features/profiles/forms';
 import { OWN_PROFILE_ID } from '../../features/profiles/localProfile';
 import { useAddEmail } from '../../features/profiles/mutations';
 import { getEmails, type Profile } from '../../features/profiles/profiles';
@@ -24,9 +24,11 @@ import { ErrorBanner } from '../shared/errorViews';
 import { getProfileLabel } from './getProfileLabel';
 import { useProfileActions } from './useProfileActions';
 
+const SAVE_LABEL_KEYS = { check: 'saveAndCheck', watch: 'saveAndWatch' } as const;
+
 export function AddEmailScreen({ navigation, route }: ScreenProps<'AddEmail'>) {
   const { t } = useTranslation('profiles', { keyPrefix: 'addEmail' });
-  const { profileId } = route.params;
+  const { profileId, purpose } = route.params;
   const profiles = useProfiles();
   const toast = useToast();
   const requireSignIn = useRequireSignIn();
@@ -39,7 +41,7 @@ export function AddEmailScreen({ navigation, route }: ScreenProps<'AddEmail'>) {
     profileId === OWN_PROFILE_ID &&
     !profiles.flatMap(getEmails).some(({ address }) => address === signInAddress);
   const { form, deleteDraft } = useDraftForm({
-    draftId: `email:${profileId}`,
+    draftId: getEmailDraftId(profileId),
     defaultValues: {
       profileId,
       address: suggestsSignInAddress ? signInAddress : '',
@@ -51,16 +53,19 @@ export function AddEmailScreen({ navigation, route }: ScreenProps<'AddEmail'>) {
 
   function leaveForm(profile: Profile, email: Schemas['AddedEmail']): void {
     void deleteDraft();
-    if (!isWatchEnabled(profile)) {
-      toast.show(t('done'));
-      navigation.goBack();
-      return;
-    }
-    if (!email.verified) {
+    const isWatched = isWatchEnabled(profile);
+    if (isWatched && !email.verified) {
       // If this fails, the Watch screen offers to send the link.
       verification.mutate(email.id);
     }
-    navigation.replace('BreachResults', { emailId: email.id, runsCheck: true });
+    if (isWatched || purpose === 'check') {
+      navigation.replace('BreachResults', { emailId: email.id, runsCheck: true });
+    } else if (purpose === 'watch') {
+      navigation.replace('WatchConsent', { profileId: profile.id });
+    } else {
+      toast.show(t('done'));
+      navigation.goBack();
+    }
   }
 
   /** Moves a refusal from the banner to the field or dialog that explains it. */
@@ -102,7 +107,13 @@ export function AddEmailScreen({ navigation, route }: ScreenProps<'AddEmail'>) {
   return (
     <Screen
       title={t('title')}
-      footer={<Button label={t('save')} onPress={submit} isLoading={addition.isPending} />}
+      footer={
+        <Button
+          label={t(purpose ? SAVE_LABEL_KEYS[purpose] : 'save')}
+          onPress={submit}
+          isLoading={addition.isPending}
+        />
+      }
     >
       <ErrorBanner error={addition.error} onRetry={submit} />
       <FormChoiceField

@@ -6,7 +6,11 @@ import { Button } from '../../components/Button';
 import { FormCheckbox, FormRadioList, FormTextField } from '../../components/FormFields';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { profileFormSchema, type ProfileFormValues } from '../../features/profiles/forms';
+import {
+  getProfileDraftId,
+  profileFormSchema,
+  type ProfileFormValues,
+} from '../../features/profiles/forms';
 import { useSaveProfile } from '../../features/profiles/mutations';
 import { isOwnProfile, type Profile } from '../../features/profiles/profiles';
 import { useProfile } from '../../features/profiles/useProfiles';
@@ -28,15 +32,15 @@ function getInitialValues(profile: Profile | undefined, canBeOwn: boolean): Prof
 
 export function ProfileFormScreen({ navigation, route }: ScreenProps<'ProfileForm'>) {
   const { t } = useTranslation('profiles', { keyPrefix: 'form' });
-  const { profileId, isAddingEmail } = route.params ?? {};
+  const { profileId, purpose, isManaged } = route.params ?? {};
   const profile = useProfile(profileId);
   const { allowance, showPlanPrompt } = useProfileActions();
   // Fixed on opening, so that the form does not change shape as the own profile is saved.
-  const [canBeOwn] = useState(profile === undefined && allowance.canAddOwn);
+  const [canBeOwn] = useState(profile === undefined && allowance.canAddOwn && !isManaged);
   const requireSignIn = useRequireSignIn();
   const saving = useSaveProfile(profile);
   const { form, deleteDraft } = useDraftForm({
-    draftId: `profile:${profileId ?? (canBeOwn ? 'first' : 'managed')}`,
+    draftId: getProfileDraftId(profileId ?? (canBeOwn ? 'first' : 'managed')),
     defaultValues: getInitialValues(profile, canBeOwn),
     resolver: zodResolver(profileFormSchema),
   });
@@ -47,8 +51,10 @@ export function ProfileFormScreen({ navigation, route }: ScreenProps<'ProfileFor
     void deleteDraft();
     if (profile) {
       navigation.goBack();
+    } else if (purpose) {
+      navigation.replace('AddEmail', { profileId: savedProfile.id, purpose });
     } else {
-      navigation.replace(isAddingEmail ? 'AddEmail' : 'Profile', { profileId: savedProfile.id });
+      navigation.replace('Profile', { profileId: savedProfile.id });
     }
   }
 
@@ -66,7 +72,7 @@ export function ProfileFormScreen({ navigation, route }: ScreenProps<'ProfileFor
       title={profile ? t('editTitle') : t('addTitle')}
       footer={<Button label={t('save')} onPress={submit} isLoading={saving.isPending} />}
     >
-      {isAddingEmail && <Text color="textSecondary">{t('introduction')}</Text>}
+      {purpose && <Text color="textSecondary">{t(`purpose.${purpose}`)}</Text>}
       <ErrorBanner error={saving.error} />
       {canBeOwn && (
         <FormRadioList

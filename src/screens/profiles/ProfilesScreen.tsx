@@ -24,7 +24,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
   return (
     <Screen
       title={t('list.title')}
-      footer={<Button label={t('list.add')} icon="add" onPress={addProfile} />}
+      footer={<Button label={t('list.add')} icon="add" onPress={() => addProfile()} />}
     >
       {profiles.length === 0 ? (
         <EmptyState

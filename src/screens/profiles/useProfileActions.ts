@@ -5,6 +5,7 @@ import { useOverview } from '../../features/overview/useOverview';
 import { getProfileAllowance, hasEmailCapacity } from '../../features/profiles/limits';
 import type { Profile } from '../../features/profiles/profiles';
 import { useProfiles } from '../../features/profiles/useProfiles';
+import type { EmailPurpose, NewProfileParams } from '../../routes/profiles';
 
 /** Opens the forms that add a profile or an email, or explains the limit that blocks them. */
 export function useProfileActions() {
@@ -34,20 +35,23 @@ export function useProfileActions() {
     });
   }
 
-  function addProfile(): void {
+  function addProfile(params?: NewProfileParams): void {
     if (allowance.canAddOwn || allowance.canAddManaged) {
-      navigation.navigate('ProfileForm');
+      navigation.navigate('ProfileForm', params);
     } else {
       void showPlanPrompt();
     }
   }
 
   /** Without `profile`, it starts from the first profile with capacity, or creates one. */
-  function addEmail(profile = profiles.find(hasEmailCapacity) ?? profiles[0]): void {
+  function addEmail(
+    profile = profiles.find(hasEmailCapacity) ?? profiles[0],
+    purpose?: EmailPurpose,
+  ): void {
     if (profile === undefined) {
-      navigation.navigate('ProfileForm', { isAddingEmail: true });
+      navigation.navigate('ProfileForm', { purpose });
     } else if (hasEmailCapacity(profile)) {
-      navigation.navigate('AddEmail', { profileId: profile.id });
+      navigation.navigate('AddEmail', { profileId: profile.id, purpose });
     } else {
       showEmailLimit(profile);
     }

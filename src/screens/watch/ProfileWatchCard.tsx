@@ -33,8 +33,13 @@ export function ProfileWatchCard({ profile }: { profile: Profile }) {
   const hasConsent = registration?.watchConsent ?? false;
   const isEnabled = isWatchEnabled(profile);
 
-  function openConsent(): void {
-    navigation.navigate('WatchConsent', { profileId: profile.id });
+  /** Asks for consent, after a first email if the profile has none. */
+  function startSetup(): void {
+    if (getEmails(profile).length === 0 && !hasConsent) {
+      addEmail(profile, 'watch');
+    } else {
+      navigation.navigate('WatchConsent', { profileId: profile.id });
+    }
   }
 
   async function withdrawConsent(): Promise<void> {
@@ -66,14 +71,14 @@ export function ProfileWatchCard({ profile }: { profile: Profile }) {
         subtitle={getSubtitle()}
         value={hasConsent}
         isLoading={withdrawal.isPending}
-        onChange={hasConsent ? withdrawConsent : openConsent}
+        onChange={hasConsent ? withdrawConsent : startSetup}
       />
       {hasConsent && hasPlan && registration?.watch.reason === 'noSeat' && (
         <Row
           icon="person-add-outline"
           title={t('screen.assignSeat', { name })}
           arrow="chevron"
-          onPress={openConsent}
+          onPress={startSetup}
         />
       )}
       {isEnabled &&

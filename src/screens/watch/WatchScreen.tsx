@@ -15,6 +15,7 @@ import { useIsSignedIn } from '../../features/session/hooks';
 import { SEAT_REASONS, type WatchSummary } from '../../features/watch/status';
 import { OverviewPlaceholder, SavedCopyNotice } from '../breaches/OverviewStates';
 import { useProfileActions } from '../profiles/useProfileActions';
+import { AddPeopleRows } from './AddPeopleRows';
 import { ProfileWatchCard } from './ProfileWatchCard';
 import { WatchNotices } from './WatchNotices';
 import { getWatchAppearance, useWatchSummary } from './WatchStatusRow';
@@ -66,6 +67,7 @@ export function WatchScreen() {
           ))}
         </Section>
       )}
+      <AddPeopleRows />
       <Section title={t('screen.howItWorks')}>
         <RowGroup>
           {FEATURES.map(({ key, icon }) => (
@@ -86,17 +88,16 @@ function NextStepButton({ summary: { condition } }: { summary: WatchSummary }) {
   const { t } = useTranslation('watch', { keyPrefix: 'screen' });
   const navigation = useNavigation();
   const hasPlan = hasActivePlan(useOverview().data);
-  const hasProfile = useProfiles().length > 0;
-  const { addProfile } = useProfileActions();
+  const { allowance, addProfile } = useProfileActions();
 
   if (SEAT_REASONS.includes(condition) && !hasPlan) {
     return <Button label={t('seePlans')} onPress={() => navigation.navigate('Plan')} />;
   }
-  if (!hasProfile) {
-    return <Button label={t('addProfile')} onPress={addProfile} />;
-  }
   if (condition === 'stale') {
     return <Button label={t('checkNow')} onPress={() => navigation.navigate('BreachCheck')} />;
+  }
+  if (allowance.canAddOwn) {
+    return <Button label={t('setUpOwn')} onPress={() => addProfile({ purpose: 'watch' })} />;
   }
   return null;
 }

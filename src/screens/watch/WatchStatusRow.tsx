@@ -8,7 +8,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useOverview } from '../../features/overview/useOverview';
-import { useIsSignedIn } from '../../features/session/hooks';
+import { useAccount } from '../../features/session/hooks';
 import { summarizeWatch, type WatchSummary } from '../../features/watch/status';
 import { useNow } from '../../platform/useNow';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -30,12 +30,12 @@ export function getWatchAppearance({ state, condition }: WatchSummary): {
     : { icon: 'eye-outline', tone: 'success' };
 }
 
-/** Returns undefined while a signed-in user's status is unknown, so that "off" is never a guess. */
+/** Returns undefined while an account's status is unknown, so that "off" is never a guess. */
 export function useWatchSummary(): WatchSummary | undefined {
   const overview = useOverview().data;
-  const isSignedIn = useIsSignedIn();
+  const account = useAccount();
   const now = useNow();
-  return isSignedIn && overview === undefined ? undefined : summarizeWatch(overview, now);
+  return account && overview === undefined ? undefined : summarizeWatch(overview, now);
 }
 
 /** The Watch status as a card of its own. */

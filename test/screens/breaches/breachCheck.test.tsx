@@ -3,6 +3,7 @@ import {
   checkEmails,
   createAccountWithEmail,
   getOverview,
+  revokeSession,
   setBreachTimeout,
 } from '../../support/breachSetup';
 import { createPhone, renderApp, storeSession, type RunningApp } from '../../support/renderApp';
@@ -33,10 +34,23 @@ test('a new user is led from the Check tab through a profile to their first resu
   await app.fill('Name', 'Sam');
   await app.press('Save profile');
   await app.press('This address is mine', 'checkbox');
-  await app.press('Add email');
-  await app.press('Check for breaches: first@example.com');
+  await app.press('Add and check');
 
   expect(await app.findByRole('heading', { name: /^Found in/ })).toBeOnTheScreen();
+});
+
+test('adding back a checked address says why there is no result', async () => {
+  const account = await createAccountWithEmail(getServer(), 'again@example.com');
+  await checkEmails(account, account.emailIds);
+  const path = { emailId: account.emailIds[0] };
+  await account.api.DELETE('/emails/{emailId}', { params: { path } });
+  const app = await openPanel(await renderSignedInApp(getServer(), account));
+
+  await app.press('Add an email');
+  await app.press('This address is mine', 'checkbox');
+  await app.press('Add and check');
+
+  expect(await app.findByText(/^This address had its free check/)).toBeOnTheScreen();
 });
 
 test('a provider timeout gives “Can’t tell”, and the retry is still free', async () => {
@@ -59,6 +73,16 @@ test('offline, a check says so and offers a retry', async () => {
 
   expect(await app.findByRole('heading', { name: 'You’re offline' })).toBeOnTheScreen();
   expect(app.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+test('retrying a check whose session has ended asks for sign-in', async () => {
+  const { app, account } = await launchAtPanel('ended@example.com');
+  await revokeSession(account);
+  await app.press('Check for breaches');
+
+  await app.press('Try again');
+
+  expect(await app.findByRole('button', { name: 'Email me a code' })).toBeOnTheScreen();
 });
 
 test('a check that the server has already run shows its results', async () => {
@@ -86,7 +110,7 @@ test('a check whose results cannot be fetched shows no verdict', async () => {
   expect(await app.findByRole('heading', { name: 'You’re offline' })).toBeOnTheScreen();
 });
 
-test('deleting every alert does not turn the result into “Nothing found”', async () => {
+test('deleting every alert does not turn the result into an all-clear', async () => {
   const account = await createAccountWithEmail(getServer(), 'varied-deleted@example.com');
   await checkEmails(account, account.emailIds);
   for (const { id: alertId } of (await getOverview(account)).alerts) {
@@ -97,6 +121,7 @@ test('deleting every alert does not turn the result into “Nothing found”', a
   await app.press('varied-deleted@example.com');
 
   expect(await app.findByRole('heading', { name: 'Found in 9 breaches' })).toBeOnTheScreen();
+  expect(app.getByText(/^Deleting an alert doesn’t/)).toBeOnTheScreen();
   expect(app.getByText(/^9 breaches aren’t listed/)).toBeOnTheScreen();
 });
 

@@ -67,6 +67,22 @@ describe('without an account', () => {
     expect(app.getByLabelText('Name')).toHaveDisplayValue('Sam');
   });
 
+  test('deleting a profile deletes an address that was typed for it and not saved', async () => {
+    const phone = createPhone();
+    await storeProfile(phone, OWN_PROFILE_ID, 'Sam');
+    const app = await renderApp(phone);
+    await openProfile(app, 'Sam (you)');
+    await app.press('Add an email');
+    await app.fill('Email address', 'unsaved@example.com');
+    await app.press('Back');
+
+    await app.press('Delete profile');
+    await app.press('Delete');
+
+    await app.findByText('Profile deleted');
+    expect([...phone.keyValueStore.values.values()].join()).not.toContain('unsaved@example.com');
+  });
+
   test('deleting a profile removes it from the list', async () => {
     const phone = createPhone();
     await storeProfile(phone, OWN_PROFILE_ID, 'Sam');

@@ -99,7 +99,7 @@ describe('consent', () => {
 
   test('says why a full plan cannot seat a managed profile', async () => {
     const account = await createAccountWithEmail(getServer(), 'single@example.com');
-    await createProfile(account, 'Nan', [], { managed: true });
+    await createProfile(account, 'Nan', ['unseated@example.com'], { managed: true });
     await getServer().console.post('/plans', { email: 'single@example.com', tier: 'single' });
     const app = await openWatch(account);
 
@@ -132,6 +132,52 @@ describe('consent', () => {
     await waitFor(async () =>
       expect(await getServer().console.getMail('second@example.com')).toHaveLength(1),
     );
+  });
+});
+
+describe('setting people up', () => {
+  async function addEmailAndConsent(app: RunningApp, address: string): Promise<void> {
+    await app.fill('Email address', address);
+    await app.press('This address is mine', 'checkbox');
+    await app.press('Add and continue');
+    await app.press(/checked every day$/, 'checkbox');
+    await app.press('Turn on Watch');
+    await app.press('Done');
+  }
+
+  test('a subscriber with no profile is led through to an active Watch', async () => {
+    const account = await getServer().signIn('newcomer@example.com');
+    await getServer().console.post('/plans', { email: 'newcomer@example.com' });
+    const app = await openWatch(account);
+
+    await app.press('Watch my emails');
+    await app.fill('Name', 'Sam');
+    await app.press('Save profile');
+    await addEmailAndConsent(app, 'newcomer@example.com');
+
+    expect(await app.findByRole('heading', { name: 'Watch is active' })).toBeOnTheScreen();
+  });
+
+  test('an organiser adds a relative and returns to Watch', async () => {
+    const app = await openWatch(await createWatchedAccount(getServer(), 'parent@example.com'));
+
+    await app.press('Add someone you look after');
+    await app.fill('Name', 'Nan');
+    await app.press('They’ve agreed', 'checkbox');
+    await app.press('Save profile');
+    await addEmailAndConsent(app, 'relative@example.com');
+
+    expect(await app.findByRole('switch', { name: 'Watch Nan’s emails' })).toBeChecked();
+  });
+
+  test('the switch of a profile with no email asks for one first', async () => {
+    const account = await createSubscriber('no-email@example.com');
+    await createProfile(account, 'Nan', [], { managed: true });
+    const app = await openWatch(account);
+
+    await app.press('Watch Nan’s emails', 'switch');
+
+    expect(await app.findByRole('heading', { name: 'Add an email' })).toBeOnTheScreen();
   });
 });
 

@@ -1,7 +1,7 @@
 import { QUESTION_IDS } from '../../../src/content/checkup/questions';
 import { createIncident } from '../../../src/features/scamHelp/records';
 import { buildCall, buildCase } from '../../fixtures/scamHelp';
-import { createWatchedAccount } from '../../support/breachSetup';
+import { checkEmails, createProfile, createWatchedAccount } from '../../support/breachSetup';
 import type { SceneContext, Scenes } from '../scene';
 
 const EMAIL = 'sam@example.com';
@@ -25,6 +25,8 @@ function buildCheckupRecords() {
 async function launchWatched({ startServer, launch }: SceneContext) {
   const server = await startServer();
   const account = await createWatchedAccount(server, EMAIL);
+  const nan = await createProfile(account, 'Nan', ['nan@example.com'], { managed: true });
+  await checkEmails(account, nan.emailIds);
   const app = await launch({
     account,
     records: buildCheckupRecords(),

@@ -38,6 +38,29 @@ export const scenes: Scenes = {
     await app.capture('prices-unavailable');
   },
 
+  async loading(context) {
+    const { account } = await signIn(context);
+    const app = await context.launch({
+      account,
+      prepare(standIns) {
+        standIns.fetch = () => new Promise(() => undefined);
+      },
+    });
+    await openPlan(app);
+    await app.capture('loading');
+  },
+
+  async loadError(context) {
+    const { account } = await signIn(context);
+    const app = await context.launch({
+      account,
+      prepare: ({ network }) => network.setConnected(false),
+    });
+    await openPlan(app);
+    await app.waitForText('We couldn’t reach Hearthwatch');
+    await app.capture('load-error');
+  },
+
   async purchase(context) {
     const { server, account } = await signIn(context);
     const app = await openPlan(await context.launch({ account }));

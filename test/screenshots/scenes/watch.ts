@@ -37,6 +37,22 @@ export const scenes: Scenes = {
     await app.capture('active');
   },
 
+  async setup({ startServer, launch }) {
+    const server = await startServer();
+    const account = await server.signIn('sam@example.com');
+    await server.console.post('/plans', { email: 'sam@example.com' });
+    const app = await launch({ account });
+    await app.press('Watch is off');
+    await app.capture('no-profile');
+    await app.press('Add someone you look after');
+    await app.fill('Name', 'Nan');
+    await app.press('They’ve agreed', 'checkbox');
+    await app.capture('setup-profile');
+    await app.press('Save profile');
+    await app.fill('Email address', 'nan@example.com');
+    await app.capture('setup-email');
+  },
+
   async notices({ startServer, launch }) {
     const server = await startServer();
     const account = await createWatchedAccount(server, 'sam@example.com');
