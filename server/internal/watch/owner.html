@@ -45,9 +45,9 @@
 </head>
 <body>
 <header>
-  <svg width="36" height="36" viewBox="0 0 48 48" aria-hidden="true">
-    <path d="M24 3 5 17v9c0 10 8 16 19 20 11-4 19-10 19-20v-9z" fill="#fff"/>
-    <path d="M24 16a5.5 5.5 0 0 0-2.8 10.2L20 34h8l-1.2-7.8A5.5 5.5 0 0 0 24 16z" fill="#ffc44d"/>
+  <svg width="36" height="36" viewBox="0 0 64 64" aria-hidden="true">
+    <path fill="currentColor" d="M30.3 3.6a3 3 0 0 1 3.4 0l22 15.2a3 3 0 0 1 1.3 2.5V35c0 12.6-9.7 21.8-24 26.6a3 3 0 0 1-2 0C16.7 56.8 7 47.6 7 35V21.3a3 3 0 0 1 1.3-2.5z"/>
+    <path fill="#F9AE1F" d="M32 21.5a7.5 7.5 0 0 1 3.6 14.1l2.2 9.6a1.5 1.5 0 0 1-1.5 1.8h-8.6a1.5 1.5 0 0 1-1.5-1.8l2.2-9.6A7.5 7.5 0 0 1 32 21.5z"/>
   </svg>
   Hearthwatch
 </header>
