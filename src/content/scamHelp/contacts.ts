@@ -163,3 +163,5 @@ export const SUPPORT_CONTACT_IDS: readonly ContactId[] = [
 
 /** Source: `ombudsmanContact`. */
 export const OMBUDSMAN_ADDRESS = 'Financial Ombudsman Service\nExchange Tower\nLondon\nE14 9SR';
+export const OMBUDSMAN_EMAIL = 'complaint.info@financial-ombudsman.org.uk';
+export const OMBUDSMAN_CONTACT_IDS: readonly ContactId[] = ['ombudsmanPhone', 'ombudsmanWebsite'];

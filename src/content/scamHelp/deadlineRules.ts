@@ -81,7 +81,7 @@ const RULES = {
     title: 'Last day to ask for a chargeback',
     startEvent: 'the first payment or promised delivery',
     reason:
-      'This is the usual limit in the card schemes’ rules. Ask now, and check with your bank whether a shorter one applies.',
+      'This is the usual limit in the card schemes’ rules. Ask now, and check with your bank whether a shorter one applies. Reporting a scam doesn’t always start a chargeback, so we show this date until you send a letter or add the bank’s reply.',
     isListedFirst: true,
     sourceId: 'cardClaims',
   },
@@ -101,7 +101,7 @@ const RULES = {
     title: SECTION_75_TITLE,
     startEvent: 'the purchase',
     reason:
-      'The limit may be shorter in Scotland than elsewhere, so this is a cautious date. Check it with Advice Direct Scotland.',
+      'After this date the card provider may say that your claim is too old. We use a cautious date for anyone who may live in Scotland, where the limit may be shorter. Advice Direct Scotland can check it.',
     sourceId: null,
   },
   paypalDispute: {

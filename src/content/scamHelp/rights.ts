@@ -1,4 +1,4 @@
-import type { ContactId } from './contacts';
+import { OMBUDSMAN_CONTACT_IDS, type ContactId } from './contacts';
 import { formatRulePeriod } from './deadlineRules';
 import type { Situation } from './guideSteps';
 import {
@@ -57,7 +57,7 @@ const FACTS = {
   },
   appExclusions: {
     title: 'Some payments aren’t covered',
-    text: 'The reimbursement rules leave out payments abroad or to your own account, cash, cheques, crypto transfers, credit unions, and disputes with a genuine trader. You can still complain about how the bank acted.',
+    text: 'The reimbursement rules leave out payments abroad or to your own account, cash, cheques, crypto transfers, anything unlawful, and disputes with a genuine trader. They also leave out payments to or from a credit union, municipal bank or national savings bank. You can still complain about how the bank acted.',
     sourceIds: ['appExclusions', 'appRules'],
   },
   earlierTransfer: {
@@ -107,7 +107,7 @@ const FACTS = {
   },
   complaint: {
     title: 'If the bank says no, complain',
-    text: `A complaint is separate from your claim. The bank should answer one about a scam within ${formatRulePeriod('fraudComplaint')}, or ${formatRulePeriod('fraudComplaintExtended')} if it writes to explain a delay. Other complaints, such as one about a purchase, can take up to ${formatRulePeriod('complaintBackstop')}.`,
+    text: `A complaint is separate from your claim. The bank should answer one about a scam within ${formatRulePeriod('fraudComplaint')}, or ${formatRulePeriod('fraudComplaintExtended')} if it writes to explain a delay. Other complaints can take up to ${formatRulePeriod('complaintBackstop')}.`,
     sourceIds: ['fraudComplaints', 'complaintLimits'],
   },
   ombudsman: {
@@ -161,7 +161,7 @@ const TOPICS = {
   complaint: {
     title: 'The bank won’t refund me',
     factIds: ['complaint', 'ombudsman'],
-    contactIds: ['ombudsmanPhone', 'ombudsmanWebsite'],
+    contactIds: OMBUDSMAN_CONTACT_IDS,
   },
 } satisfies Record<string, RightsTopic>;
 

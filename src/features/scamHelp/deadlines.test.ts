@@ -61,7 +61,31 @@ describe('before the bank is told', () => {
   });
 });
 
+test('uses the shorter Section 75 limit while the region is unknown', () => {
+  const file = buildCaseFile({ method: 'card', cardType: 'credit' }, { region: null });
+
+  expect(getOpenDates(file).section75ClaimScotland).toBe('2032-01-04');
+});
+
 describe('claims', () => {
+  test('telling the bank leaves the chargeback limit open', () => {
+    expect(getOpenDates(buildCaseFile({ method: 'card', reportedOn: TODAY }))).toEqual({
+      chargeback: '2027-05-04',
+    });
+  });
+
+  test('a sent letter meets the chargeback limit', () => {
+    const letters = [buildStoredLetter('chargeback', { sentOn: TODAY })];
+
+    expect(getOpenDates(buildCaseFile({ method: 'card' }, { letters }))).not.toHaveProperty(
+      'chargeback',
+    );
+  });
+
+  test('going to the ombudsman first leaves the claim limit open', () => {
+    expect(getOpenDates(buildCaseFile({ referredOn: TODAY }))).toHaveProperty('appClaim');
+  });
+
   test('telling the bank leaves the PayPal limit open', () => {
     expect(getOpenDates(buildCaseFile({ method: 'paypal', reportedOn: TODAY }))).toHaveProperty(
       'paypalDispute',
@@ -120,6 +144,18 @@ describe('complaints', () => {
     const file = buildCaseFile({ ...COMPLAINED, replies: [buildReply('refused', '2027-01-08')] });
 
     expect(Object.keys(getOpenDates(file))).toEqual(['fraudComplaint', 'complaintBackstop']);
+  });
+
+  describe.each(['2027-01-11', '2027-01-15'])('a refusal on %s', (repliedOn) => {
+    const file = buildCaseFile({ ...COMPLAINED, replies: [buildReply('refused', repliedOn)] });
+
+    test('leaves the complaint clock running', () => {
+      expect(getOpenDates(file).fraudComplaint).toBe('2027-02-01');
+    });
+
+    test('does not allow a referral while the bank has time', () => {
+      expect(canReferToOmbudsman(file, '2027-01-15')).toBe(false);
+    });
   });
 
   test('a Section 75 complaint gets 8 weeks only', () => {

@@ -50,12 +50,14 @@ function getEndDate({ ruleId, start }: Pick<Clock, 'ruleId' | 'start'>): Calenda
 function listClaimLimits(file: CaseFile): Clock[] {
   const { scamCase, region } = file;
   const firstPaidOn = getFirstPaymentDate(scamCase);
-  const isClaimed =
-    getConfirmedDate(getClockStarts(file).claim) !== null || scamCase.replies.length > 0;
+  const { claim, complaint } = getClockStarts(file);
+  const hasReply = scamCase.replies.length > 0;
+  const isClaimed = getConfirmedDate(claim) !== null || hasReply;
+  // Reporting a scam does not raise a chargeback, so that limit needs a letter or a reply.
   const chargeback = startClock(
     'chargeback',
     scamCase.promisedDeliveryOn ?? firstPaidOn,
-    isClaimed,
+    getConfirmedDate(complaint) !== null || hasReply,
   );
 
   switch (getClaimRoute(scamCase)) {
@@ -67,7 +69,8 @@ function listClaimLimits(file: CaseFile): Clock[] {
     case 'chargeback':
       return [chargeback];
     case 'section75': {
-      const ruleId = region === 'scotland' ? 'section75ClaimScotland' : 'section75Claim';
+      const mayBeScotland = region === 'scotland' || region === null;
+      const ruleId = mayBeScotland ? 'section75ClaimScotland' : 'section75Claim';
       const isSent = file.letters.some(({ kind, sentOn }) => kind === 'section75' && sentOn);
       return [chargeback, startClock(ruleId, firstPaidOn, isSent)];
     }
@@ -137,15 +140,13 @@ function listComplaintClocks(file: CaseFile): Clock[] {
   if (getClaimRoute(scamCase) === 'section75') {
     return [backstop];
   }
-  const hasReply = findReplyDate(scamCase, REPLY_KINDS, start.date) !== null;
-  const clocks: Clock[] = [
-    { ruleId: 'fraudComplaint', start, isDone: isDone || hasReply },
+  // A refusal answers the claim, not the complaint, so it leaves these clocks running.
+  const isExtended = findReplyDate(scamCase, ['holding'], start.date) !== null;
+  return [
+    { ruleId: 'fraudComplaint', start, isDone: isDone || isExtended },
     backstop,
+    ...(isExtended ? [{ ruleId: 'fraudComplaintExtended' as const, start, isDone }] : []),
   ];
-  if (findReplyDate(scamCase, ['holding'], start.date)) {
-    clocks.push({ ruleId: 'fraudComplaintExtended', start, isDone });
-  }
-  return clocks;
 }
 
 /**
@@ -167,7 +168,7 @@ function listClocks(file: CaseFile): Clock[] {
   const { complaint, referral } = getClockStarts(file);
   const claimLimits = listClaimLimits(file);
   const referralStart = getReferralStart(file);
-  const clocks = [...claimLimits, ...listClaimClocks(file), ...listComplaintClocks(file)];
+  const clocks = [...listClaimClocks(file), ...listComplaintClocks(file)];
 
   const needsComplaint = !getConfirmedDate(complaint) && !referralStart;
   if (needsComplaint && (claimLimits.length === 0 || file.scamCase.replies.length > 0)) {
@@ -177,12 +178,15 @@ function listClocks(file: CaseFile): Clock[] {
     clocks.push({ ruleId: 'ombudsmanReferral', start: referralStart, isDone: false });
   }
   if (!referral) {
-    return clocks;
+    return [...claimLimits, ...clocks];
   }
   const followUp: Clock = { ruleId: 'ombudsmanFollowUp', start: referral, isDone: false };
-  return referral.isProvisional
-    ? [...clocks, followUp]
-    : [...clocks.map((clock) => ({ ...clock, isDone: true })), followUp];
+  // Going to the ombudsman is not a claim to the bank, so it never meets a claim limit.
+  return [
+    ...claimLimits,
+    ...clocks.map((clock) => ({ ...clock, isDone: clock.isDone || !referral.isProvisional })),
+    followUp,
+  ];
 }
 
 function getSortRank({ ruleId, isDone }: Deadline): number {
@@ -266,5 +270,7 @@ export function hasBankTimeExpired(file: CaseFile, today: CalendarDate): boolean
 
 /** The ombudsman takes a case after a final response, or once the bank's time has run out. */
 export function canReferToOmbudsman(file: CaseFile, today: CalendarDate): boolean {
-  return getReferralStart(file) !== null || hasBankTimeExpired(file, today);
+  return (
+    findReplyDate(file.scamCase, ['finalResponse']) !== null || hasBankTimeExpired(file, today)
+  );
 }

@@ -43,15 +43,16 @@ export type DetailField = keyof DetailValues;
 
 const WRITER_FIELDS = ['writerName', 'writerAddress', 'writerContact', 'accountDetails'] as const;
 const EVENT_FIELDS = ['notes', 'vulnerabilityNotes', 'payee', 'payeeAccount'] as const;
+const PURCHASE_FIELDS = ['itemPricePence', 'promisedDeliveryOn'] as const;
 const REFERENCE_FIELDS = ['bankReference', 'policeReference'] as const;
 
 const SECTION_FIELDS = {
   events: [...EVENT_FIELDS, 'discoveredOn'],
-  purchase: ['itemPricePence', 'promisedDeliveryOn', 'deliveredOn'],
+  purchase: [...PURCHASE_FIELDS, 'deliveredOn'],
   report: ['disputedOn', 'reportedOn', 'bankReference'],
   progress: ['disputedOn', 'reportedOn', ...REFERENCE_FIELDS, 'complainedOn', 'referredOn'],
   writer: WRITER_FIELDS,
-  bankLetter: [...WRITER_FIELDS, ...EVENT_FIELDS, ...REFERENCE_FIELDS],
+  bankLetter: [...WRITER_FIELDS, ...EVENT_FIELDS, ...PURCHASE_FIELDS, ...REFERENCE_FIELDS],
   ombudsmanLetter: ['complainedOn', ...WRITER_FIELDS, ...EVENT_FIELDS, ...REFERENCE_FIELDS],
 } satisfies Record<string, readonly DetailField[]>;
 
@@ -73,6 +74,8 @@ function isFieldRelevant(field: DetailField, scamCase: ScamCase): boolean {
   switch (field) {
     case 'vulnerabilityNotes':
       return scamCase.vulnerability === 'yes';
+    case 'payeeAccount':
+      return scamCase.method === 'transfer' || scamCase.payeeAccount !== '';
     case 'itemPricePence':
       return isPurchase && scamCase.method === 'card' && scamCase.cardType === 'credit';
     case 'promisedDeliveryOn':

@@ -1,6 +1,6 @@
 import type * as z from 'zod/mini';
 import { buildCase, buildReply } from '../../../test/fixtures/scamHelp';
-import { createDetailsFormSchema } from './detailsForm';
+import { createDetailsFormSchema, listDetailFields } from './detailsForm';
 import {
   createCallFormSchema,
   createCaseFormSchema,
@@ -99,4 +99,13 @@ test('requires the name of a person who is being helped', () => {
   const values = { situations: [], person: 'someoneElse', personName: ' ', region: null };
 
   expect(listErrors(incidentFormSchema, values)).toEqual(['personName: Enter their name']);
+});
+
+test('asks for the item price, and no sort code, in a credit card letter', () => {
+  const fields = listDetailFields('bankLetter', buildCase({ method: 'card', cardType: 'credit' }));
+
+  expect([fields.includes('itemPricePence'), fields.includes('payeeAccount')]).toEqual([
+    true,
+    false,
+  ]);
 });

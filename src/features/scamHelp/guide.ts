@@ -65,3 +65,17 @@ export function inferCaseMethod(situations: readonly Situation[]): CaseMethod | 
     otherLosses.length === 0 && (firstLoss === 'transfer' || firstLoss === 'card');
   return isUnambiguous ? firstLoss : null;
 }
+
+const SITUATIONS_BY_METHOD: Record<CaseMethod, readonly Situation[]> = {
+  transfer: ['transfer'],
+  card: ['card'],
+  directDebit: ['moneyTaken'],
+  paypal: ['otherPayment'],
+  other: ['otherPayment'],
+  none: [],
+};
+
+/** Returns the situations that `method` implies, for a user who skipped the guide's question. */
+export function inferSituations(method: CaseMethod): Situation[] {
+  return [...SITUATIONS_BY_METHOD[method]];
+}

@@ -62,7 +62,7 @@ function findMissedClaimDate(file: CaseFile, datedOn: CalendarDate): CalendarDat
   return deadline?.computedOn ?? null;
 }
 
-export function getMethodPhrase({ method, cardType }: ScamCase): string {
+function getMethodPhrase({ method, cardType }: ScamCase): string {
   return METHOD_PHRASES[method === 'card' ? (cardType ?? method) : method];
 }
 
@@ -77,6 +77,8 @@ export function collectLetterFacts(
   const quotedCalls = selectQuotedCalls(calls);
   const refundedPence = getRefundedPence(scamCase);
   const needsPayee = route !== 'unauthorised' && route !== 'other';
+  // Several payments can be instalments or separate items, so their sum is not stated as a price.
+  const isPriceKnown = scamCase.itemPricePence !== null || scamCase.payments.length === 1;
   const complainedOn = getConfirmedDate(getClockStarts(file).complaint);
 
   return {
@@ -101,7 +103,7 @@ export function collectLetterFacts(
     amount: formatAmount(getAmountPence(scamCase)),
     refundedAmount: refundedPence > 0 ? formatAmount(refundedPence) : '',
     outstandingAmount: formatAmount(getOutstandingPence(scamCase)),
-    itemPrice: formatAmount(getItemPricePence(scamCase)),
+    itemPrice: isPriceKnown ? formatAmount(getItemPricePence(scamCase)) : BLANKS.itemPrice,
     payee: scamCase.payee || (needsPayee ? BLANKS.payee : ''),
     payeeAccount: scamCase.payeeAccount,
     notes: scamCase.notes || BLANKS.notes,
@@ -124,6 +126,7 @@ export function collectLetterFacts(
     isCreditCard: scamCase.method === 'card' && scamCase.cardType === 'credit',
     isPaypal: scamCase.method === 'paypal',
     isSection75: route === 'section75',
+    hasWrittenComplaint: file.letters.some(({ kind, sentOn }) => kind !== 'ombudsman' && sentOn),
     hasBankTimeExpired: hasBankTimeExpired(file, datedOn),
   };
 }

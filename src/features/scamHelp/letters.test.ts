@@ -79,6 +79,18 @@ test('cites the CRM Code instead of the APP rules for an earlier transfer', () =
   expect([body.includes('(CRM) Code'), body.includes('APP reimbursement')]).toEqual([true, false]);
 });
 
+test('does not state the sum of several card payments as the cash price', () => {
+  const payment = { paidOn: '2027-01-04', amountPence: 6000 };
+
+  expect(listBlanks(buildBody('section75', { payments: [payment, payment] }))).toEqual([
+    'itemPrice',
+  ]);
+});
+
+test('does not enclose a complaint that was made by phone', () => {
+  expect(buildBody('ombudsman')).not.toContain('a copy of the complaint');
+});
+
 test('does not claim mandatory reimbursement for a transfer abroad', () => {
   expect(buildBody('authorisedTransfer', { destination: 'abroad' })).not.toContain(
     'require you to reimburse',

@@ -6,13 +6,36 @@ import {
   hasLoss,
   isCaseClosed,
 } from './caseFacts';
-import { canReferToOmbudsman, findUnansweredDeadline, type Deadline } from './deadlines';
+import {
+  canReferToOmbudsman,
+  findUnansweredDeadline,
+  listOpenDeadlines,
+  type Deadline,
+} from './deadlines';
 import type { CaseFile, Letter } from './records';
+import { getClaimRoute } from './rights';
+
+/** What the user can do about a date that the bank has missed. */
+export type Escalation = 'chase' | 'complain' | 'refer';
 
 export type NextStep =
-  | { kind: 'recordReply'; deadline: Deadline; escalation: 'complain' | 'refer' | null }
+  | { kind: 'recordReply'; deadline: Deadline; escalation: Escalation | null }
   | { kind: 'confirmSent'; letter: Letter }
-  | { kind: 'tellBank' | 'complain' | 'refer' };
+  | { kind: 'tellBank' | 'openDispute' | 'writeToBank' | 'complain' | 'refer' };
+
+function getEscalation(
+  file: CaseFile,
+  { dueOn }: Deadline,
+  today: CalendarDate,
+): Escalation | null {
+  if (canReferToOmbudsman(file, today)) {
+    return 'refer';
+  }
+  if (dueOn >= today) {
+    return null;
+  }
+  return getConfirmedDate(getClockStarts(file).complaint) ? 'chase' : 'complain';
+}
 
 /** Returns what the user should do now, or null while the case is closed or with someone else. */
 export function getNextStep(file: CaseFile, today: CalendarDate): NextStep | null {
@@ -24,22 +47,25 @@ export function getNextStep(file: CaseFile, today: CalendarDate): NextStep | nul
 
   const unsentLetter = letters.find(({ firstExportedOn, sentOn }) => firstExportedOn && !sentOn);
   const deadline = findUnansweredDeadline(file, today);
-  const canRefer = canReferToOmbudsman(file, today);
-  const hasComplained = getConfirmedDate(complaint) !== null;
-
   if (deadline && !(deadline.isProvisional && unsentLetter)) {
-    const canComplain = !hasComplained && deadline.dueOn < today;
-    const escalation = canComplain ? 'complain' : null;
-    return { kind: 'recordReply', deadline, escalation: canRefer ? 'refer' : escalation };
+    return { kind: 'recordReply', deadline, escalation: getEscalation(file, deadline, today) };
   }
   if (unsentLetter) {
     return { kind: 'confirmSent', letter: unsentLetter };
   }
-  if (canRefer) {
+  if (canReferToOmbudsman(file, today)) {
     return { kind: 'refer' };
   }
-  if (!hasComplained && findReplyDate(scamCase, ['partRefunded', 'refused'])) {
+  if (getConfirmedDate(complaint)) {
+    return null;
+  }
+  if (findReplyDate(scamCase, ['partRefunded', 'refused'])) {
     return { kind: 'complain' };
   }
-  return claim === null ? { kind: 'tellBank' } : null;
+  if (claim === null && scamCase.replies.length === 0) {
+    const needsDispute = getClaimRoute(scamCase) === 'paypal' && scamCase.disputedOn === null;
+    return { kind: needsDispute ? 'openDispute' : 'tellBank' };
+  }
+  const isBankClockRunning = listOpenDeadlines([file], today).some(({ actor }) => actor === 'bank');
+  return isBankClockRunning ? null : { kind: 'writeToBank' };
 }

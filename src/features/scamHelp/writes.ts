@@ -11,6 +11,7 @@ import {
   letterCollection,
 } from './collections';
 import type { DetailField } from './detailsForm';
+import { inferSituations } from './guide';
 import {
   createIncident,
   createScamCase,
@@ -80,7 +81,10 @@ export function startIncident(
   ]);
 }
 
-/** Stores a case for `guideIncident`, or for a new incident if that one has a case already. */
+/**
+ * Stores a case for `guideIncident`, or for a new incident if that one has a case already.
+ * The case starts with the writer's details from an earlier case, as the writer is always the user.
+ */
 export function addCase(
   database: LocalDatabase,
   basics: CaseBasics & { id: string },
@@ -91,9 +95,14 @@ export function addCase(
     countCases(database, guideIncident.id) > 0
       ? createIncident(createRecordId(), now)
       : guideIncident;
+  const situations =
+    incident.situations.length > 0 ? incident.situations : inferSituations(basics.method);
+  const scamCase = createScamCase({ ...basics, incidentId: incident.id });
+  const { writerName, writerAddress, writerContact } =
+    database.getAll(caseCollection).find((other) => other.writerName !== '') ?? scamCase;
   return database.write([
-    putRecord(incidentCollection, incident),
-    putRecord(caseCollection, createScamCase({ ...basics, incidentId: incident.id })),
+    putRecord(incidentCollection, { ...incident, situations }),
+    putRecord(caseCollection, { ...scamCase, writerName, writerAddress, writerContact }),
   ]);
 }
 

@@ -120,6 +120,33 @@ test('an old draft of another section does not overwrite newer notes', async () 
   expect(await app.findByLabelText('What happened')).toHaveDisplayValue('New');
 });
 
+test('a new case asks whether the bank was told before any question is answered', async () => {
+  const app = await renderCase(await createPhoneWithCase());
+
+  expect(await app.findByText('Have you told the bank?')).toBeOnTheScreen();
+});
+
+test('the first question lets a relative answer on someone’s behalf', async () => {
+  const app = await renderCase(await createPhoneWithCase());
+
+  await app.press('I’m helping someone else');
+  await app.press('Someone I’m helping', 'radio');
+  await app.fill('Their full name', 'Alan Hughes');
+  await app.press('Save');
+
+  expect(await app.findByText('They did, because they were tricked')).toBeOnTheScreen();
+});
+
+test('a second case starts with the writer’s name', async () => {
+  const app = await renderGuide(await createPhoneWithCase(COMPLETE_DETAILS));
+  await enterCase(app, '50');
+
+  await app.press('Case details');
+  await app.press('Your name and address');
+
+  expect(await app.findByLabelText('Your full name')).toHaveDisplayValue('Margaret Hughes');
+});
+
 test('an answer changes the deadlines', async () => {
   const app = await renderCase(await createPhoneWithCase());
 

@@ -120,3 +120,13 @@ test('the case form starts with the method chosen in the guide', async () => {
 
   expect(await app.findByRole('radio', { name: 'Card' })).toBeChecked();
 });
+
+test('saving a transfer case adds the step for recalling the money', async () => {
+  const app = await renderGuide();
+  await enterCase(app);
+  await app.findByText('Your case');
+
+  await app.press('Back');
+
+  expect(await app.findByText('Ask the bank to recall the money')).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import type { Letter, ScamCase } from '../../../src/features/scamHelp/records';
-import { buildStoredLetter, COMPLETE_DETAILS } from '../../fixtures/scamHelp';
+import { buildStoredLetter, COMPLETE_DETAILS, LETTER_CASES } from '../../fixtures/scamHelp';
 import { createPhoneWithCase, listReminderDates, renderCase } from '../../support/scamHelp';
 
 const COMPLAINT_DUE = 'Bank: expected by 1 Feb 2027';
@@ -120,4 +120,27 @@ test('warns when it is too early for the ombudsman', async () => {
   await app.press('Letter to the ombudsman');
 
   expect(await app.findByText('It may be too early')).toBeOnTheScreen();
+});
+
+test('updates an unedited letter with one press', async () => {
+  const app = await renderLetter({}, { firstExportedOn: '2027-01-06' });
+
+  await app.press('Update the letter');
+
+  expect(await app.findByText(/APP reimbursement rules apply/)).toBeOnTheScreen();
+});
+
+test('offers the case record that the ombudsman letter encloses', async () => {
+  const app = await renderCase(
+    await createPhoneWithCase({ ...COMPLETE_DETAILS, ...LETTER_CASES.ombudsman }),
+  );
+  await app.press('Write to the ombudsman');
+  await app.press('Copy');
+  await app.findByText('Your letter is ready');
+
+  await app.press('Export case as PDF');
+
+  await waitFor(() =>
+    expect(app.phone.documents.sharedPdfs[0]?.html).toContain('Scam case record'),
+  );
 });

@@ -83,6 +83,63 @@ export const scenes: Scenes = {
     await app.capture('letter-details');
   },
 
+  async noLoss({ launch }) {
+    const app = await launch({ now: NOW });
+    await app.openTab('Scam help');
+    await app.press('Start your case');
+    await app.press('No money was lost', 'radio');
+    await app.pickDate('When did it happen?', '2027-01-10');
+    await app.capture('no-loss-form');
+    await app.press('Save my case');
+    await app.capture('no-loss-case-empty');
+    await app.press('Write it down');
+    await app.fill('What happened', 'A caller said he was from my bank, and I read out a code.');
+    await app.press('Save');
+    await app.press('Add a call');
+    await app.fill('Who did you speak to?', 'Priya, fraud team');
+    await app.press('Save call');
+    await app.capture('no-loss-case');
+    await app.press('Case details');
+    await app.capture('no-loss-details');
+  },
+
+  async relativeInScotland({ launch }) {
+    const app = await launch({ now: NOW });
+    await app.openTab('Scam help');
+    await app.press('Start your case');
+    await app.press('Card', 'radio');
+    await app.fill('Amount', '£ 4,000');
+    await app.pickDate('Date of payment', '2027-01-04');
+    await app.fill('Bank or provider', 'Example Bank');
+    await app.press('Save my case');
+    await app.press('I’m helping someone else');
+    await app.press('Someone I’m helping', 'radio');
+    await app.fill('Their full name', 'Alan Hughes');
+    await app.press('Where do they live?');
+    await app.press('Scotland', 'radio');
+    await app.press('Save');
+    await app.press('They did');
+    await app.press('Credit card');
+    await app.press('I’d rather not say');
+    await app.press('Yes, add the date');
+    await app.pickDate('When you told the bank', '2027-01-05');
+    await app.press('Save');
+    await app.capture('relative-case');
+    await app.press('Write to the bank');
+    await app.capture('relative-letter');
+  },
+
+  async ombudsman(context) {
+    const app = await launchOnCase(context, { ...COMPLETE_DETAILS, ...LETTER_CASES.ombudsman });
+    await app.press('£2,450.00');
+    await app.press('Write to the ombudsman');
+    await app.capture('ombudsman-letter');
+    await app.press('Export as PDF');
+    await app.capture('ombudsman-confirmation');
+    await app.press('I’ve sent it');
+    await app.capture('ombudsman-case');
+  },
+
   async openCase(context) {
     const app = await launchOnCase(context, { ...COMPLETE_DETAILS, reportedOn: '2027-01-04' });
     await app.capture('guide-with-case');

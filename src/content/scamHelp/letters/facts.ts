@@ -5,6 +5,7 @@ export const BLANKS = {
   accountDetails: '[Account or card details]',
   notes: '[What happened]',
   payee: '[Who was paid]',
+  itemPrice: '[Full price of the item]',
   vulnerabilityNotes: '[Circumstances at the time]',
   complainedOn: '[Date of the complaint]',
 } as const;
@@ -61,5 +62,6 @@ export interface LetterFacts {
   isCreditCard: boolean;
   isPaypal: boolean;
   isSection75: boolean;
+  hasWrittenComplaint: boolean;
   hasBankTimeExpired: boolean;
 }

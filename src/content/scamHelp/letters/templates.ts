@@ -112,7 +112,7 @@ function buildClosing(facts: LetterFacts): string[] {
 function describeResponseLimit({ isSection75 }: LetterFacts): string {
   const limit = isSection75
     ? `within ${formatRulePeriod('complaintBackstop')}`
-    : `within ${formatRulePeriod('fraudComplaint')}, as DISP 1.6.2A in the FCA Handbook requires. If you cannot, please explain the delay within that time and respond within ${formatRulePeriod('fraudComplaintExtended')}`;
+    : `within ${formatRulePeriod('fraudComplaint')}, the time that the ombudsman expects for a complaint about fraud or a scam (DISP 1.6.2A in the FCA Handbook). If you cannot, please explain the delay within that time and respond within ${formatRulePeriod('fraudComplaintExtended')}`;
   return `Please send your final response ${limit}. If the matter is not resolved, I intend to refer it to the Financial Ombudsman Service.`;
 }
 
@@ -178,7 +178,7 @@ export function buildOmbudsmanLetter(facts: LetterFacts, grounds: Grounds): stri
         `Direct it to refund ${outstandingAmount}, with interest.`,
         'Consider compensation for the distress and inconvenience that its handling has caused.',
       ]),
-      'I enclose a copy of the complaint and my record of the case. Please confirm that you have received this letter.',
+      `I enclose ${facts.hasWrittenComplaint ? 'a copy of the complaint and ' : ''}my record of the case. Please confirm that you have received this letter.`,
     ]),
     ...buildClosing(facts),
   ];

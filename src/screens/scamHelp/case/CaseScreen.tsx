@@ -90,9 +90,7 @@ export function CaseScreen({ navigation, file }: CaseScreenProps<'ScamCase'>) {
           }}
         />
       )}
-      {nextStep && (!questionId || nextStep.kind !== 'tellBank') && (
-        <NextStepCard file={file} step={nextStep} />
-      )}
+      {nextStep && <NextStepCard file={file} step={nextStep} />}
       {questionId && <QuestionCard file={file} questionId={questionId} />}
       {isClaim && !isClosed && <DeadlinesSection file={file} />}
       {!isClaim && <NotesSection file={file} />}

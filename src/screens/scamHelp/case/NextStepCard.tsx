@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { CONTACTS } from '../../../content/scamHelp/contacts';
 import { useToday } from '../../../features/scamHelp/hooks';
-import type { NextStep } from '../../../features/scamHelp/nextStep';
+import type { Escalation, NextStep } from '../../../features/scamHelp/nextStep';
 import type { CaseFile } from '../../../features/scamHelp/records';
 import { listBankLetterKinds } from '../../../features/scamHelp/rights';
 import { formatLongDate } from '../../../format/calendarDate';
@@ -18,21 +18,25 @@ export function NextStepCard({ file: { scamCase }, step }: { file: CaseFile; ste
   const caseId = scamCase.id;
   const escalation = step.kind === 'recordReply' ? step.escalation : null;
 
-  function openLetter(purpose: 'complain' | 'refer'): void {
-    const kind = purpose === 'refer' ? 'ombudsman' : listBankLetterKinds(scamCase)[0];
+  function openAction(action: Escalation | 'writeToBank'): void {
+    if (action === 'chase') {
+      return navigation.navigate('ScamCall', { caseId });
+    }
+    const kind = action === 'refer' ? 'ombudsman' : listBankLetterKinds(scamCase)[0];
     navigation.navigate('ScamLetter', { caseId, kind });
   }
 
   function openStep(): void {
     switch (step.kind) {
       case 'tellBank':
+      case 'openDispute':
         return navigation.navigate('ScamCaseSection', { caseId, section: 'report' });
       case 'recordReply':
         return navigation.navigate('ScamReply', { caseId });
       case 'confirmSent':
         return navigation.navigate('ScamLetterSent', { caseId, kind: step.letter.kind });
       default:
-        return openLetter(step.kind);
+        return openAction(step.kind);
     }
   }
 
@@ -49,7 +53,11 @@ export function NextStepCard({ file: { scamCase }, step }: { file: CaseFile; ste
   return (
     <PromptCard
       eyebrow={t('nextStep.eyebrow')}
-      title={t(`nextStep.${step.kind}.title`)}
+      title={
+        step.kind === 'recordReply' && scamCase.replies.length > 0
+          ? t('nextStep.recordReply.titleAgain')
+          : t(`nextStep.${step.kind}.title`)
+      }
       message={getMessage()}
     >
       <Button label={t(`nextStep.${step.kind}.action`)} isCompact onPress={openStep} />
@@ -58,7 +66,7 @@ export function NextStepCard({ file: { scamCase }, step }: { file: CaseFile; ste
           label={t(`nextStep.recordReply.${escalation}`)}
           variant="tinted"
           isCompact
-          onPress={() => openLetter(escalation)}
+          onPress={() => openAction(escalation)}
         />
       )}
       {step.kind === 'tellBank' && (

@@ -7,7 +7,6 @@ import { Card } from '../../../components/Card';
 import { Checkbox } from '../../../components/Checkbox';
 import { Field } from '../../../components/Field';
 import { FormChoiceField, FormRadioList, FormTextField } from '../../../components/FormFields';
-
 import { SITUATIONS } from '../../../content/scamHelp/guideSteps';
 import { REGIONS } from '../../../content/scamHelp/regions';
 import { usePreferences } from '../../../features/preferences/preferences';
@@ -52,18 +51,6 @@ export function IncidentScreen({ route }: ScreenProps<'ScamIncident'>) {
       draft={draft}
       onSave={(answers) => updateIncident(database, incident, answers)}
     >
-      <Field label={t('incident.situationsLabel')}>
-        <Card style={styles.situations}>
-          {SITUATIONS.map((situation) => (
-            <Checkbox
-              key={situation}
-              label={t(`situations.${situation}`)}
-              value={situations.value.includes(situation)}
-              onChange={() => situations.onChange(toggleSituation(situations.value, situation))}
-            />
-          ))}
-        </Card>
-      </Field>
       <FormRadioList
         control={control}
         name="person"
@@ -79,6 +66,18 @@ export function IncidentScreen({ route }: ScreenProps<'ScamIncident'>) {
           autoCapitalize="words"
         />
       )}
+      <Field label={t('incident.situationsLabel')}>
+        <Card style={styles.situations}>
+          {SITUATIONS.map((situation) => (
+            <Checkbox
+              key={situation}
+              label={t(`situations.${situation}`)}
+              value={situations.value.includes(situation)}
+              onChange={() => situations.onChange(toggleSituation(situations.value, situation))}
+            />
+          ))}
+        </Card>
+      </Field>
       <FormChoiceField
         control={control}
         name="region"

@@ -3,6 +3,7 @@ import { Card } from '../../../components/Card';
 import { Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { OMBUDSMAN_CONTACT_IDS } from '../../../content/scamHelp/contacts';
 import { RIGHTS_FACTS, RIGHTS_TOPICS, type RightsFactId } from '../../../content/scamHelp/rights';
 import { listContacts } from '../../../features/scamHelp/guide';
 import { findUnansweredQuestion, listCaseRights } from '../../../features/scamHelp/rights';
@@ -44,7 +45,7 @@ export function CaseRightsScreen({ file }: CaseScreenProps<'ScamCaseRights'>) {
     <Screen title={t('rights.title')}>
       {questionId && <QuestionCard file={file} questionId={questionId} />}
       <FactCards factIds={listCaseRights(scamCase)} />
-      <ContactRows contacts={listContacts(RIGHTS_TOPICS.complaint.contactIds ?? [], null)} />
+      <ContactRows contacts={listContacts(OMBUDSMAN_CONTACT_IDS, null)} />
       <Disclaimer />
     </Screen>
   );

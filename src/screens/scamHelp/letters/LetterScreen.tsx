@@ -9,7 +9,6 @@ import { RowGroup } from '../../../components/RowGroup';
 import { Screen } from '../../../components/Screen';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-
 import { LETTER_TITLES, type LetterKind } from '../../../content/scamHelp/letters/kinds';
 import { letterCollection } from '../../../features/scamHelp/collections';
 import { canReferToOmbudsman } from '../../../features/scamHelp/deadlines';
@@ -73,20 +72,22 @@ function LetterBuilder({ file, kind }: { file: CaseFile; kind: LetterKind }) {
     { label: t('share'), icon: 'paper-plane-outline', onPress: () => exportLetter('text') },
     { label: t('copy'), icon: 'copy-outline', onPress: () => exportLetter('clipboard') },
   ] as const;
-  const needsFilling = blanks.length > 0 && !(isOutdated && followsCase);
+  const needsUpdate = isOutdated && followsCase;
+  const needsFilling = blanks.length > 0 && !needsUpdate;
 
   return (
     <Screen
       title={LETTER_TITLES[kind]}
       footer={
         <>
+          {needsUpdate && <Button label={t('update')} onPress={rebuildLetter} />}
           {needsFilling && (
             <Button label={t('fillBlanks')} onPress={followsCase ? openDetails : openEditor} />
           )}
           <Button
             label={t('export')}
             icon="share-outline"
-            variant={needsFilling ? 'text' : 'primary'}
+            variant={needsFilling || needsUpdate ? 'text' : 'primary'}
             isLoading={isExporting}
             onPress={() => exportLetter('pdf')}
           />
@@ -101,7 +102,7 @@ function LetterBuilder({ file, kind }: { file: CaseFile; kind: LetterKind }) {
           tone="warning"
           title={t('outdatedTitle')}
           message={t('outdatedMessage')}
-          action={{ label: t('update'), onPress: rebuildLetter }}
+          action={needsUpdate ? undefined : { label: t('update'), onPress: rebuildLetter }}
         />
       )}
       {needsFilling && (

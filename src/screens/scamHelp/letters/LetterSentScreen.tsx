@@ -5,14 +5,18 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { FormDateField } from '../../../components/DateField';
 import { Screen } from '../../../components/Screen';
+import { OMBUDSMAN_CONTACT_IDS, OMBUDSMAN_EMAIL } from '../../../content/scamHelp/contacts';
 import { letterCollection } from '../../../features/scamHelp/collections';
 import { createSentFormSchema } from '../../../features/scamHelp/forms';
+import { listContacts } from '../../../features/scamHelp/guide';
 import { useToday } from '../../../features/scamHelp/hooks';
 import { useLetter } from '../../../features/scamHelp/useLetter';
 import type { CalendarDate } from '../../../format/calendarDate';
 import { useServices } from '../../../platform/ServicesContext';
 import { useDatabase } from '../../../storage/hooks';
 import { useShowError } from '../../shared/errorViews';
+import { ExportCaseButton } from '../case/ExportCaseButton';
+import { ContactRows } from '../shared/ContactRows';
 import { DeadlinesSection } from '../shared/DeadlinesSection';
 import type { CaseScreenProps } from '../shared/withCaseFile';
 
@@ -29,6 +33,9 @@ export function LetterSentScreen({ navigation, route, file }: CaseScreenProps<'S
     defaultValues: { sentOn: letter.sentOn ?? letter.firstExportedOn ?? today },
     resolver: zodResolver(createSentFormSchema(clock, scamCase)),
   });
+
+  const instructions =
+    kind === 'ombudsman' ? t('ombudsman', { email: OMBUDSMAN_EMAIL }) : t('bank');
 
   function saveSentDate(sentOn: CalendarDate | null): Promise<void> {
     return database
@@ -52,12 +59,18 @@ export function LetterSentScreen({ navigation, route, file }: CaseScreenProps<'S
       <Banner
         tone="success"
         title={t(letter.sentOn ? 'sentTitle' : 'readyTitle')}
-        message={letter.sentOn ? t('sentMessage') : t(kind === 'ombudsman' ? 'ombudsman' : 'bank')}
+        message={letter.sentOn ? t('sentMessage') : instructions}
       />
       {personName && !letter.sentOn ? (
         <Banner icon="create-outline" message={t('authority', { personName })} />
       ) : null}
       <FormDateField control={control} name="sentOn" label={t('sentOn')} maximumDate={today} />
+      {kind === 'ombudsman' && (
+        <>
+          <ExportCaseButton file={file} />
+          <ContactRows contacts={listContacts(OMBUDSMAN_CONTACT_IDS, null)} />
+        </>
+      )}
       <DeadlinesSection file={file} />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import type { Option } from '../../../components/option';
@@ -46,6 +47,7 @@ export function useQuestion({ file, questionId }: QuestionProps) {
 
 export function QuestionCard({ file, questionId }: QuestionProps) {
   const { t } = useTranslation('scamHelp');
+  const navigation = useNavigation();
   const { label, hint, options, onChange } = useQuestion({ file, questionId });
   const saveAnswer = useSaveAnswer(file.scamCase.id);
   const questionIds = listQuestions(file.scamCase);
@@ -66,6 +68,16 @@ export function QuestionCard({ file, questionId }: QuestionProps) {
           onPress={() => onChange(option.value)}
         />
       ))}
+      {index === 0 && !file.personName && (
+        <TextLink
+          label={t('questions.helpingSomeone')}
+          align="center"
+          arrow="chevron"
+          onPress={() =>
+            navigation.navigate('ScamIncident', { incidentId: file.scamCase.incidentId })
+          }
+        />
+      )}
       {previousQuestionId && (
         <TextLink
           label={t('questions.previous')}
