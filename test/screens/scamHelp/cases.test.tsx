@@ -147,6 +147,14 @@ test('a second case starts with the writer’s name', async () => {
   expect(await app.findByLabelText('Your full name')).toHaveDisplayValue('Margaret Hughes');
 });
 
+test('a referred case says how to record the outcome', async () => {
+  const app = await renderCase(
+    await createPhoneWithCase({ ...REPORTED, referredOn: '2027-01-08' }),
+  );
+
+  expect(await app.findByText(/If the money comes back, add that as a reply/)).toBeOnTheScreen();
+});
+
 test('an answer changes the deadlines', async () => {
   const app = await renderCase(await createPhoneWithCase());
 

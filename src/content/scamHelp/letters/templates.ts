@@ -112,7 +112,7 @@ function buildClosing(facts: LetterFacts): string[] {
 function describeResponseLimit({ isSection75 }: LetterFacts): string {
   const limit = isSection75
     ? `within ${formatRulePeriod('complaintBackstop')}`
-    : `within ${formatRulePeriod('fraudComplaint')}, the time that the ombudsman expects for a complaint about fraud or a scam (DISP 1.6.2A in the FCA Handbook). If you cannot, please explain the delay within that time and respond within ${formatRulePeriod('fraudComplaintExtended')}`;
+    : `within ${formatRulePeriod('fraudComplaint')}, the limit for a complaint about fraud or a scam (DISP 1.6.2A in the FCA Handbook). If you cannot, please explain the delay within that time and respond within ${formatRulePeriod('fraudComplaintExtended')}`;
   return `Please send your final response ${limit}. If the matter is not resolved, I intend to refer it to the Financial Ombudsman Service.`;
 }
 

@@ -9,6 +9,8 @@ import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import {
   formatCaseName,
+  getClockStarts,
+  getConfirmedDate,
   hasLoss,
   isCaseClosed,
   isRefunded,
@@ -18,6 +20,7 @@ import { useIncident, useToday } from '../../../features/scamHelp/hooks';
 import { getNextStep } from '../../../features/scamHelp/nextStep';
 import { findUnansweredQuestion } from '../../../features/scamHelp/rights';
 import { deleteCase, updateCase, updateIncident } from '../../../features/scamHelp/writes';
+import { formatLongDate } from '../../../format/calendarDate';
 import { useServices } from '../../../platform/ServicesContext';
 import { useDatabase } from '../../../storage/hooks';
 import { useShowError } from '../../shared/errorViews';
@@ -42,6 +45,7 @@ export function CaseScreen({ navigation, file }: CaseScreenProps<'ScamCase'>) {
   const isClaim = hasLoss(scamCase);
   const isClosed = isCaseClosed(scamCase);
   const questionId = isClosed ? null : findUnansweredQuestion(scamCase);
+  const referredOn = getConfirmedDate(getClockStarts(file).referral);
   const nextStep = getNextStep(file, useToday());
 
   async function openSteps(): Promise<void> {
@@ -88,6 +92,12 @@ export function CaseScreen({ navigation, file }: CaseScreenProps<'ScamCase'>) {
             label: t('case.reopen'),
             onPress: () => updateCase(database, caseId, { isClosedByUser: false }).catch(showError),
           }}
+        />
+      )}
+      {!isClosed && referredOn && (
+        <Banner
+          title={t('case.referredTitle')}
+          message={t('case.referredMessage', { date: formatLongDate(referredOn) })}
         />
       )}
       {nextStep && <NextStepCard file={file} step={nextStep} />}
