@@ -1,71 +1,119 @@
+import { GUIDES } from '../../content/checkup/guides/guides';
+import { KIT_STEPS } from '../../content/checkup/identityKit';
+import { QUESTIONS } from '../../content/checkup/questions';
+import { EXPORT_LABELS } from '../../content/settings/exportLabels';
 import { formatLongDate, formatTimestamp, isCalendarDate } from '../../format/calendarDate';
 import { buildPrintDocument, escapeHtml } from '../../format/html';
 import { i18n } from '../../locales/i18n';
-import type { LocalDatabase } from '../../storage/LocalDatabase';
+import { formatAmount } from '../scamHelp/amount';
+import type { ExportData } from './exportData';
+
+type Names = ExportData['namesById'];
 
 const t = i18n.getFixedT(null, 'settings', 'export.document');
 
 const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:[\d.]+(Z|[+-]\d\d:\d\d)$/;
 
-/** Turns a property name into a label: "lastOpenedAt" gives "Last opened at". */
-function formatLabel(name: string): string {
-  const words = name.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase();
-  return escapeHtml(words.charAt(0).toUpperCase() + words.slice(1));
+/** Properties that only the app uses. */
+const OMITTED_PROPERTY = /^(id|serverId|hasPassedWelcome|canCheck|excerpt|tone|topic|isSandbox)$/;
+
+/** Properties that hold another record's id. */
+const REFERENCE_PROPERTY = /^(profile|email|contact|case|incident)Ids?$/;
+
+/** Properties whose values are identifiers such as "directDebit". Other text is the user's own. */
+const IDENTIFIER_PROPERTIES = new Set([
+  ...['appearance', 'region', 'role', 'state', 'status', 'reason', 'store', 'tier', 'period'],
+  ...['kind', 'verdict', 'category', 'scamKind', 'choice', 'apps', 'wish', 'situations', 'method'],
+  ...['authorisedBy', 'destination', 'cardType', 'vulnerability'],
+  ...['completedStepIds', 'doneAdviceIds'],
+]);
+
+const CONTENT_TITLES: Record<string, ReadonlyMap<string, string>> = {
+  questionId: new Map(Object.entries(QUESTIONS).map(([id, { prompt }]) => [id, prompt])),
+  guideId: new Map(Object.entries(GUIDES).map(([id, { title }]) => [id, title])),
+  stepId: new Map(Object.entries(KIT_STEPS).map(([id, { title }]) => [id, title])),
+};
+
+/** Turns an identifier into words: "lastOpenedAt" gives "Last opened at". */
+function formatIdentifier(identifier: string): string {
+  const words = identifier.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase();
+  return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
-function formatScalar(value: unknown): string {
+function renderLabel(property: string): string {
+  const identifier = property.replace(/^is(?=[A-Z])|Pence$|Id(?=s?$)/g, '');
+  return escapeHtml(EXPORT_LABELS[property] ?? formatIdentifier(identifier));
+}
+
+function formatScalar(property: string, value: unknown, names: Names): string {
   if (typeof value === 'boolean') {
     return t(value ? 'yes' : 'no');
   }
-  const text = String(value ?? t('none'));
+  if (typeof value === 'number' && property.endsWith('Pence')) {
+    return formatAmount(value);
+  }
+  const text = String(value);
+  if (REFERENCE_PROPERTY.test(property)) {
+    return names.get(text) ?? '';
+  }
+  if (IDENTIFIER_PROPERTIES.has(property)) {
+    return formatIdentifier(text);
+  }
   if (isCalendarDate(text)) {
     return formatLongDate(text);
   }
-  return TIMESTAMP_PATTERN.test(text) ? formatTimestamp(text) : text;
+  if (TIMESTAMP_PATTERN.test(text)) {
+    return formatTimestamp(text);
+  }
+  return CONTENT_TITLES[property]?.get(text) ?? text;
 }
 
-function renderValue(value: unknown): string {
+/** Returns the label and content of each property of `record` that has something to show. */
+function renderProperties(record: object, names: Names) {
+  return Object.entries(record)
+    .filter(([property]) => !OMITTED_PROPERTY.test(property))
+    .map(([property, value]) => ({
+      label: renderLabel(property),
+      content: renderValue(property, value, names),
+    }))
+    .filter(({ content }) => content !== '');
+}
+
+/** Returns an empty string if `value` has nothing to show. */
+function renderValue(property: string, value: unknown, names: Names): string {
+  if (value === null || value === undefined) {
+    return '';
+  }
   if (Array.isArray(value)) {
-    const items = value.map((item) => `<li>${renderValue(item)}</li>`);
-    return items.length > 0 ? `<ol>${items.join('')}</ol>` : t('none');
+    const items = value.map((item) => renderValue(property, item, names)).filter(Boolean);
+    return items.length > 1
+      ? `<ol>${items.map((item) => `<li>${item}</li>`).join('')}</ol>`
+      : items.join('');
   }
-  if (typeof value === 'object' && value !== null) {
-    const rows = Object.entries(value).map(
-      ([name, field]) => `<tr><th>${formatLabel(name)}</th><td>${renderValue(field)}</td></tr>`,
+  if (typeof value === 'object') {
+    const rows = renderProperties(value, names).map(
+      ({ label, content }) => `<tr><th>${label}</th><td>${content}</td></tr>`,
     );
-    return `<table>${rows.join('')}</table>`;
+    return rows.length > 0 ? `<table>${rows.join('')}</table>` : '';
   }
-  return escapeHtml(formatScalar(value));
+  return escapeHtml(formatScalar(property, value, names));
 }
 
-function renderSections(data: object): string {
-  return Object.entries(data)
-    .map(([name, value]) => `<h3>${formatLabel(name)}</h3>${renderValue(value)}`)
+function renderSections(sections: object, names: Names): string {
+  return renderProperties(sections, names)
+    .map(({ label, content }) => `<h3>${label}</h3>${content}`)
     .join('');
 }
 
-/** Returns the phone's records by collection name, without secrets, caches or empty collections. */
-export function readExportableRecords(database: LocalDatabase): Record<string, unknown[]> {
-  return Object.fromEntries(
-    database.collections
-      .filter((collection) => !collection.isDeviceOnly && !collection.isSecret)
-      .map((collection) => [collection.name, database.getAll(collection)] as const)
-      .filter(([, records]) => records.length > 0),
-  );
-}
-
-/** Returns a web page of everything in `phoneData` and `serverData`, which is null if signed out. */
-export function buildExportDocument(
-  phoneData: object,
-  serverData: object | null,
-  now: Date,
-): string {
+/** Returns a web page of the user's data. */
+export function buildExportDocument({ phone, server, namesById }: ExportData, now: Date): string {
   return buildPrintDocument(
     t('title'),
-    `<h1>${t('title')}</h1>` +
+    `<main style="max-width: 48em; margin: auto; padding: 12pt"><h1>${t('title')}</h1>` +
       `<p class="note">${t('note', { date: formatTimestamp(now.toISOString()) })}</p>` +
-      `<h2>${t('phone')}</h2>${renderSections(phoneData)}` +
+      `<h2>${t('phone')}</h2>${renderSections(phone, namesById)}` +
       `<h2>${t('server')}</h2>` +
-      (serverData === null ? `<p>${t('signedOut')}</p>` : renderSections(serverData)),
+      (server === null ? `<p>${t('signedOut')}</p>` : renderSections(server, namesById)) +
+      '</main>',
   );
 }

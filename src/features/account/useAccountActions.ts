@@ -9,7 +9,8 @@ import { useUpdatePreferences } from '../preferences/preferences';
 import { accountCollection, ACCOUNT_ID } from '../session/account';
 import { useApi, useIsSignedIn } from '../session/hooks';
 import { useAccountSwitch, type LocalDataChoice } from '../session/useAccountSwitch';
-import { buildExportDocument, readExportableRecords } from './exportDocument';
+import { collectExportData } from './exportData';
+import { buildExportDocument } from './exportDocument';
 
 /** Signs this phone out even if the server cannot be told; that session then expires unused. */
 export function useSignOut() {
@@ -47,12 +48,11 @@ export function useChangeEmail() {
   const database = useDatabase();
   return useOverviewMutation(async (api, body: Schemas['CodeVerification']) => {
     const { id, email } = await unwrapResponse(api.POST('/account/email/verify', { body }));
-    await database.put(accountCollection, {
-      id: ACCOUNT_ID,
-      userId: id,
-      email,
-      isSignedOut: false,
-    });
+    // The user may have signed out, or in as someone else, during the request.
+    const account = database.get(accountCollection, ACCOUNT_ID);
+    if (account?.userId === id) {
+      await database.put(accountCollection, { ...account, email });
+    }
   });
 }
 
@@ -82,7 +82,7 @@ export function useExportData() {
       await documents.shareFile({
         fileName: `Hearthwatch-data-${toCalendarDate(now)}.html`,
         mimeType: 'text/html',
-        text: buildExportDocument(readExportableRecords(database), serverData, now),
+        text: buildExportDocument(collectExportData(database, serverData), now),
       });
     },
   });

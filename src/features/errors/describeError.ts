@@ -6,6 +6,7 @@ export interface ErrorDescription {
   title: string;
   message: string;
   isOffline: boolean;
+  isSessionEnded: boolean;
 }
 
 const t = i18n.getFixedT(null, 'errors');
@@ -52,5 +53,6 @@ export function describeError(error: unknown): ErrorDescription {
     title: t(`${kind}.title`),
     message: t(`${kind}.message`, { wait: formatWait(retryAfterSeconds ?? 60) }),
     isOffline: kind === 'offline',
+    isSessionEnded: kind === 'unauthenticated',
   };
 }

@@ -27,10 +27,8 @@ export function useAppOpen(): void {
         return;
       }
       const { token, wasInactive } = await unwrapResponse(session.api.POST('/session/app-open'));
-      if (session.token === previousToken) {
-        await session.saveToken(token);
-      }
-      if (wasInactive) {
+      await session.renewToken(previousToken, token);
+      if (wasInactive && session.token === token) {
         await saveResumeNotice(database);
       }
     },

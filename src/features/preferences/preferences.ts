@@ -37,6 +37,10 @@ export const DEFAULT_PREFERENCES: Preferences = {
   hasPassedWelcome: false,
 };
 
+export function readPreferences(database: LocalDatabase): Preferences {
+  return database.get(preferencesCollection, PREFERENCES_ID) ?? DEFAULT_PREFERENCES;
+}
+
 export function updatePreferences(
   database: LocalDatabase,
   changes: PreferenceChanges,

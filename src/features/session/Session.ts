@@ -43,6 +43,15 @@ export class Session {
     this.tokenStore.setState(token, true);
   }
 
+  /** Replaces `previousToken`, unless that session has ended or another has started since. */
+  async renewToken(previousToken: string, token: string): Promise<void> {
+    if (this.token === previousToken) {
+      // Memory changes before the keychain, so that a sign-out during the write is not undone.
+      this.tokenStore.setState(token, true);
+      await this.services.secureStore.setItem('sessionToken', token);
+    }
+  }
+
   async deleteToken(): Promise<void> {
     this.tokenStore.setState(null, true);
     await this.services.secureStore.deleteItem('sessionToken');

@@ -4,7 +4,7 @@ import { SECURE_KEYS } from '../../platform/secureStore';
 import { useServices } from '../../platform/ServicesContext';
 import { useDatabase } from '../../storage/hooks';
 import { useLoadOverview } from '../overview/useOverview';
-import { updatePreferences, usePreferences } from '../preferences/preferences';
+import { readPreferences, updatePreferences } from '../preferences/preferences';
 import { ACCOUNT_ID, accountCollection, serverCacheCollection } from './account';
 import { useSession } from './hooks';
 
@@ -13,17 +13,18 @@ export type LocalDataChoice = 'keep' | 'erase';
 
 /** Changes which account this phone is signed in to. It sends no credentials itself. */
 export function useAccountSwitch() {
-  const { secureStore } = useServices();
+  const { documents, secureStore } = useServices();
   const database = useDatabase();
   const session = useSession();
   const queryClient = useQueryClient();
   const loadOverview = useLoadOverview();
-  const { region } = usePreferences();
 
-  /** Returns the address of the previous account, if `userId` is someone else. */
-  function getPreviousEmail(userId: string): string | undefined {
+  /** Returns the address of the previous account, if `user` is someone else. */
+  function getPreviousEmail(user: Schemas['User']): string | undefined {
     const account = database.get(accountCollection, ACCOUNT_ID);
-    return account?.userId === userId ? undefined : account?.email;
+    // The same address has a new id after its account was deleted on another phone.
+    const isSamePerson = account?.userId === user.id || account?.email === user.email;
+    return isSamePerson ? undefined : account?.email;
   }
 
   async function endSession(localData: LocalDataChoice): Promise<void> {
@@ -36,6 +37,7 @@ export function useAccountSwitch() {
       // Records go before keys, so that an interruption leaves no ciphertext without its key.
       await database.erase();
       await Promise.all(SECURE_KEYS.map((key) => secureStore.deleteItem(key)));
+      await documents.deleteSharedFiles();
     } else if (account !== undefined) {
       await database.put(accountCollection, { ...account, isSignedOut: true });
     }
@@ -47,7 +49,8 @@ export function useAccountSwitch() {
     { token, user }: Schemas['SignIn'],
     localData: LocalDataChoice,
   ): Promise<void> {
-    if (getPreviousEmail(user.id) !== undefined) {
+    const previousAccount = database.get(accountCollection, ACCOUNT_ID);
+    if (previousAccount !== undefined && previousAccount.userId !== user.id) {
       await endSession(localData);
       await secureStore.deleteItem('householdKeys');
     }
@@ -60,7 +63,7 @@ export function useAccountSwitch() {
     await session.saveToken(token);
     await updatePreferences(database, {
       hasPassedWelcome: true,
-      ...(region === null && user.region !== undefined && { region: user.region }),
+      region: readPreferences(database).region ?? user.region ?? null,
     });
     await loadOverview(user.id);
   }

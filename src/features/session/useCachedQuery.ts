@@ -10,10 +10,11 @@ export interface CachedQuery<Data> {
   name: string;
   fetchData(api: ApiClient): Promise<Data>;
   staleTime?: number;
+  refetchInterval?: number;
 }
 
 /** Returns a function that builds the TanStack Query options of `query` for one user. */
-export function useCachedQueryOptions<Data>({ name, fetchData, staleTime }: CachedQuery<Data>) {
+export function useCachedQueryOptions<Data>({ name, fetchData, ...timing }: CachedQuery<Data>) {
   const { appVersion } = useServices().device;
   const database = useDatabase();
   const api = useApi();
@@ -21,7 +22,7 @@ export function useCachedQueryOptions<Data>({ name, fetchData, staleTime }: Cach
   return (userId: string | undefined) =>
     queryOptions<Data>({
       queryKey: [name, userId],
-      staleTime,
+      ...timing,
       initialData() {
         const cached = database.get(serverCacheCollection, name);
         const isUsable = userId !== undefined && cached?.appVersion === appVersion;

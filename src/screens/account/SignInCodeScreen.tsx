@@ -15,7 +15,7 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
 
   async function verifyCode(code: string): Promise<void> {
     const signIn = await verifySignInCode(api, { email, code });
-    const previousEmail = getPreviousEmail(signIn.user.id);
+    const previousEmail = getPreviousEmail(signIn.user);
     const localData =
       previousEmail === undefined
         ? 'keep'

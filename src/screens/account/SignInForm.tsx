@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useAccount, useApi } from '../../features/session/hooks';
+import { useAccountEmail } from '../../features/account/useAccountEmail';
+import { useApi } from '../../features/session/hooks';
 import { requestSignInCode } from '../../features/session/signInRequests';
 import { EmailForm } from './EmailForm';
 
@@ -11,7 +12,7 @@ export function SignInForm() {
   return (
     <EmailForm
       label={t('signIn.emailLabel')}
-      initialEmail={useAccount()?.email}
+      initialEmail={useAccountEmail()}
       requestCode={(email) => requestSignInCode(api, email)}
       onCodeSent={(email) => navigation.navigate('SignInCode', { email })}
     />

@@ -76,6 +76,12 @@ export function WelcomeScreen() {
               onPress={() => openTab('Home')}
             />
             <TextLink
+              label={t('welcome.join')}
+              arrow="chevron"
+              align="center"
+              onPress={() => navigation.navigate('JoinHousehold')}
+            />
+            <TextLink
               prefix={t('welcome.restorePrompt')}
               label={t('welcome.restore')}
               arrow="chevron"

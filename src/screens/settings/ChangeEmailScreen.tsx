@@ -3,7 +3,8 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useAccount, useApi } from '../../features/session/hooks';
+import { useAccountEmail } from '../../features/account/useAccountEmail';
+import { useApi } from '../../features/session/hooks';
 import { requestEmailChangeCode } from '../../features/session/signInRequests';
 import type { ScreenProps } from '../../routes/navigators';
 import { EmailForm } from '../account/EmailForm';
@@ -11,11 +12,11 @@ import { EmailForm } from '../account/EmailForm';
 export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>) {
   const { t } = useTranslation('settings', { keyPrefix: 'changeEmail' });
   const api = useApi();
-  const account = useAccount();
+  const currentEmail = useAccountEmail();
   return (
     <Screen title={t('title')}>
       <RowGroup>
-        {account && <Row icon="at-outline" title={account.email} subtitle={t('current')} />}
+        {currentEmail && <Row icon="at-outline" title={currentEmail} subtitle={t('current')} />}
       </RowGroup>
       <Text color="textSecondary">{t('explanation')}</Text>
       <EmailForm

@@ -8,8 +8,8 @@ import { Section } from '../../components/Section';
 import { useToast } from '../../components/ToastProvider';
 import { VerdictPanel } from '../../components/VerdictPanel';
 import { useDeleteAccount } from '../../features/account/useAccountActions';
+import { useAccountEmail } from '../../features/account/useAccountEmail';
 import { useOverview } from '../../features/overview/useOverview';
-import { useAccount } from '../../features/session/hooks';
 import type { ScreenProps } from '../../routes/navigators';
 import { useLocalDataQuestion } from '../account/useLocalDataQuestion';
 import { useShowError } from '../shared/errorViews';
@@ -20,7 +20,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const { t } = useTranslation('settings', { keyPrefix: 'deleteAccount' });
   const toast = useToast();
   const showError = useShowError();
-  const account = useAccount();
+  const email = useAccountEmail() ?? '';
   const askAboutLocalData = useLocalDataQuestion();
   const leaveSettings = useLeaveSettings();
   const { mutateAsync, isPending } = useDeleteAccount();
@@ -59,7 +59,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         tone="danger"
         icon="trash"
         title={t('heading')}
-        message={t('subheading', { email: account?.email ?? '' })}
+        message={t('subheading', { email })}
       />
       {subscription?.billing && (
         <Banner

@@ -4,7 +4,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { useOverview } from '../../features/overview/useOverview';
+import { useAccountEmail } from '../../features/account/useAccountEmail';
 import { useAccount, useIsSignedIn } from '../../features/session/hooks';
 import type { ScreenProps } from '../../routes/navigators';
 import { PeopleRows } from '../shared/PeopleRows';
@@ -16,7 +16,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation('settings');
   const account = useAccount();
   const isSignedIn = useIsSignedIn();
-  const email = useOverview().data?.user.email ?? account?.email;
+  const email = useAccountEmail();
 
   return (
     <Screen title={t('title')}>
@@ -26,8 +26,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         ) : (
           <Row
             icon="log-in-outline"
-            title={t('account.signInTitle')}
-            subtitle={t('account.signInSubtitle')}
+            title={t(email ? 'account.signInAgain' : 'account.signInTitle')}
+            subtitle={email ?? t('account.signInSubtitle')}
             arrow="chevron"
             onPress={() => navigation.navigate('SignIn')}
           />

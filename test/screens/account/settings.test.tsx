@@ -140,3 +140,42 @@ test('opens the Privacy table from Welcome', async () => {
 
   expect(await app.findByText('Have I Been Pwned')).toBeOnTheScreen();
 });
+
+test('erasing the phone deletes its copy of an export', async () => {
+  const app = await renderApp();
+  await app.press('Settings');
+  await app.press('Export your data', 'link');
+  await waitFor(() => expect(app.phone.documents.sharedFiles).toHaveLength(1));
+
+  await app.press('Erase this phone’s data');
+  await app.press('Erase everything');
+
+  await waitFor(() => expect(app.phone.documents.sharedFiles).toEqual([]));
+});
+
+test('an action that fails on an ended session offers sign-in', async () => {
+  const { app, account } = await openSettings('ended@example.com');
+  await account.api.DELETE('/session');
+  await app.press('Export your data', 'link');
+  await app.findByText('Please sign in again');
+
+  await app.press('Sign in');
+
+  expect(await app.findByLabelText('Email address')).toBeOnTheScreen();
+});
+
+test('signing in again offers the address that another phone changed to', async () => {
+  const { app, account } = await openSettings('before@example.com');
+  const email = 'after@example.com';
+  await account.api.POST('/account/email/code', { body: { email } });
+  const code = await getServer().console.getLatestCode(email);
+  await account.api.POST('/account/email/verify', { body: { email, code } });
+  await app.reopen();
+  await app.findByText(email);
+  await account.api.DELETE('/session');
+  await app.reopen();
+
+  await app.press('Sign in again');
+
+  expect(await app.findByDisplayValue(email)).toBeOnTheScreen();
+});

@@ -108,3 +108,15 @@ test('erases the previous user’s records when asked to', async () => {
 
   await waitFor(() => expect(app.phone.keyValueStore.values.has('profiles/own')).toBe(false));
 });
+
+test('does not call the user’s own records someone else’s after their account was deleted', async () => {
+  const account = await getServer().signIn('returning@example.com');
+  await account.api.DELETE('/account');
+  const app = await renderSignedInApp(getServer(), account);
+  await app.press('Settings');
+  await app.press('Sign in again');
+
+  await app.fill('Six-digit code', await requestCode(app, 'returning@example.com'));
+
+  expect(await app.findByText('Signed in')).toBeOnTheScreen();
+});
