@@ -23,7 +23,7 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
     rows: [
       {
         data: 'Your sign-in address and codes',
-        when: 'When you sign in or change your address. We also email it when there’s an alert or Watch is about to stop.',
+        when: 'When you sign in or change your address. We also email it when there’s an alert, or Watch stops or is about to.',
         recipients: [HEARTHWATCH, MAIL_PROVIDER],
         operationIds: [
           'requestSignInCode',
@@ -46,8 +46,8 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
         ],
       },
       {
-        data: 'Your internet address',
-        when: 'With every request, as with any website. We use it only to limit misuse.',
+        data: 'Your internet address and type of phone',
+        when: 'With every request, as with any website. We use the address only to limit misuse.',
         recipients: [HEARTHWATCH],
         operationIds: [],
       },
@@ -75,8 +75,8 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
         operationIds: ['addEmail', 'deleteEmail', 'checkEmail'],
       },
       {
-        data: 'Who asked to watch an address',
-        when: 'In the email that asks the address’s owner to agree to Watch.',
+        data: 'Your sign-in address, with one you want watched',
+        when: 'When we email an address’s owner to ask if they agree to Watch. We tell them who asked.',
         recipients: [HEARTHWATCH, MAIL_PROVIDER, 'The address’s owner'],
         operationIds: ['sendEmailVerification'],
       },
@@ -122,13 +122,13 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
     rows: [
       {
         data: 'Your purchase receipt and account number',
-        when: 'When you buy or restore a plan. We never see your card.',
+        when: 'When you buy or restore a plan, and daily to see if it has renewed. The app also asks the store for prices and unfinished purchases. We never see your card.',
         recipients: [HEARTHWATCH, 'App Store or Google Play'],
         operationIds: ['verifyPurchase'],
       },
       {
-        data: 'Your name and place on a plan',
-        when: 'When you join, leave or manage a household. Nobody in it sees your addresses or alerts.',
+        data: 'Your name, your place on a plan and whether you’re under 18',
+        when: 'When you join, leave or manage a household. Nobody in it sees your addresses or alerts. Anyone with an invite can see the organiser’s name.',
         recipients: [HEARTHWATCH, 'Your household'],
         operationIds: [
           'assignSeat',
@@ -152,7 +152,7 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
       },
       {
         data: 'Your overall score and its date',
-        when: 'Only while you share it. We pass it on locked, and can’t read it.',
+        when: 'Only while you share it. We pass it on locked: we can see when it changes, but can’t read it.',
         recipients: ['Adults in your household'],
         operationIds: ['setScoreSharing', 'saveSharedScore'],
       },
@@ -178,7 +178,7 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
 ];
 
 export const PHONE_ONLY_DATA = [
-  'Messages and links you check',
+  'The text of messages you check',
   'Your cases, call logs and letters',
   'Your check-up answers and action plan',
   'Your vault and generated passwords',
