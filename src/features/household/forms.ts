@@ -29,8 +29,9 @@ export const codeFormSchema = z.object({
   ),
 });
 
-export const joinFormSchema = z.object({
-  displayName: profileFormSchema.shape.displayName,
+export const nameFormSchema = z.object({ displayName: profileFormSchema.shape.displayName });
+
+export const joinFormSchema = z.extend(nameFormSchema, {
   ageGroup: z.enum(['adult', 'child'], t('ageMissing')),
 });
 

@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useServices } from '../../platform/ServicesContext';
+import { useOnForeground } from '../../platform/useOnForeground';
 import { useOverview, useRefreshOverview } from '../overview/useOverview';
 import { useAccount, useApi } from '../session/hooks';
 import { useCachedQuery } from '../session/useCachedQuery';
@@ -12,12 +14,15 @@ const householdQuery = { name: 'household', fetchData: fetchHousehold };
 
 /**
  * Returns the household with its scores decrypted. `view` is undefined until it has loaded, and
- * without a plan. If `shouldFetch` is false, it only follows the cache.
+ * without a plan. It only follows the cache, unless it is given a `refetchInterval` in milliseconds.
  */
-export function useHousehold({ shouldFetch = true } = {}) {
+export function useHousehold({ refetchInterval }: { refetchInterval?: number } = {}) {
   const { secureStore } = useServices();
   const subscriptionId = useOverview().data?.subscription?.id;
-  const household = useCachedQuery(householdQuery, shouldFetch && subscriptionId !== undefined);
+  const household = useCachedQuery(
+    { ...householdQuery, refetchInterval },
+    refetchInterval !== undefined && subscriptionId !== undefined,
+  );
   const secrets = useQuery({
     queryKey: [householdQuery.name, 'secrets', useAccount()?.userId],
     queryFn: () => readSecrets(secureStore),
@@ -34,7 +39,7 @@ export function useHousehold({ shouldFetch = true } = {}) {
   return {
     view,
     hasSecrets: organiserSeed !== undefined || memberKeyrings.length > 0,
-    error: household.error ?? secrets.error,
+    error: household.isFetching ? null : (household.error ?? secrets.error),
     isFetching: household.isFetching,
     refetch: household.refetch,
   };
@@ -44,7 +49,7 @@ export function useHousehold({ shouldFetch = true } = {}) {
 export function useRefreshHousehold(): () => Promise<void> {
   const queryClient = useQueryClient();
   const refreshOverview = useRefreshOverview();
-  const { refetch } = useHousehold({ shouldFetch: false });
+  const { refetch } = useHousehold();
   return async () => {
     await Promise.all([
       refreshOverview(),
@@ -52,6 +57,22 @@ export function useRefreshHousehold(): () => Promise<void> {
       refetch(),
     ]);
   };
+}
+
+/** Refreshes the household whenever the calling screen comes into view, since others change it. */
+export function useRefreshHouseholdOnFocus(): void {
+  const isFocused = useIsFocused();
+  const refreshHousehold = useRefreshHousehold();
+
+  function refreshIfFocused(): void {
+    if (isFocused) {
+      void refreshHousehold();
+    }
+  }
+
+  const handleFocusChange = useEffectEvent(refreshIfFocused);
+  useEffect(() => handleFocusChange(), [isFocused]);
+  useOnForeground(refreshIfFocused);
 }
 
 /** A mutation that waits for earlier household mutations, since each may change the key. */

@@ -135,13 +135,16 @@ export interface SharedScore {
   date: CalendarDate;
 }
 
+/** A null score replaces a shared one when the check-up behind it has been deleted. */
+export type OwnScore = Omit<SharedScore, 'score'> & { score: number | null };
+
 /** The plaintext always has the same length, so the ciphertext does not hint at the score. */
-export function sealScore(profileId: string, { score, date }: SharedScore, key: Uint8Array) {
-  const plaintext = `${profileId} ${String(score).padStart(3, '0')} ${date}`;
+export function sealScore(profileId: string, { score, date }: OwnScore, key: Uint8Array) {
+  const plaintext = `${profileId} ${String(score ?? '---').padStart(3, '0')} ${date}`;
   return sealBytes(new TextEncoder().encode(plaintext), key);
 }
 
-/** Returns null if `ciphertext` was altered, is under another key or is someone else's score. */
+/** Returns null if `ciphertext` holds no score, was altered, or is another key's or member's. */
 export function openScore(
   profileId: string,
   ciphertext: string,

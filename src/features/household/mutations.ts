@@ -27,6 +27,25 @@ function useRegisterOwnProfile(): (client: HouseholdClient) => Promise<void> {
   };
 }
 
+/** Returns a function that saves the own profile on the phone and registers it with the server. */
+function useSaveOwnProfile() {
+  const database = useDatabase();
+  const { mutateAsync: saveProfile } = useSaveProfile(useProfile(OWN_PROFILE_ID));
+  return async ({ api }: HouseholdClient, values: JoinFormValues) => {
+    const profile = await saveProfile({ ...values, owner: 'self', hasConsent: true });
+    return { profileId: await registerProfile(api, database, profile), isAdult: profile.isAdult };
+  };
+}
+
+/** For an organiser who has no profile yet. */
+export function useCreateFirstInvite() {
+  const saveOwnProfile = useSaveOwnProfile();
+  return useHouseholdMutation(async (client, displayName: string) => {
+    await saveOwnProfile(client, { displayName, ageGroup: 'adult' });
+    return createInvite(client);
+  });
+}
+
 export function useCreateInvite() {
   const registerOwnProfile = useRegisterOwnProfile();
   return useHouseholdMutation(async (client, reconnectProfileId: string | undefined) => {
@@ -42,13 +61,10 @@ export function useRevokeInvite() {
 }
 
 export function useJoinHousehold(invite: OpenedInvite) {
-  const database = useDatabase();
-  const { mutateAsync: saveProfile } = useSaveProfile(useProfile(OWN_PROFILE_ID));
-  return useHouseholdMutation(async (client, values: JoinFormValues) => {
-    const profile = await saveProfile({ ...values, owner: 'self', hasConsent: true });
-    const profileId = await registerProfile(client.api, database, profile);
-    await acceptInvite(client, invite, { profileId, isAdult: profile.isAdult });
-  });
+  const saveOwnProfile = useSaveOwnProfile();
+  return useHouseholdMutation(async (client, values: JoinFormValues) =>
+    acceptInvite(client, invite, await saveOwnProfile(client, values)),
+  );
 }
 
 /** The score itself is uploaded by `useHouseholdSync`, once the overview shows that sharing is on. */

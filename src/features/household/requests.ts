@@ -1,4 +1,5 @@
 import { unwrapResponse, type ApiClient } from '../../api/client';
+import { getProblemCode } from '../../api/errors';
 import type { Schemas } from '../../api/types';
 import { generateCode } from '../../crypto/base32Code';
 import type { SecureStore } from '../../platform/secureStore';
@@ -16,7 +17,7 @@ import {
   sealInvite,
   sealScore,
   type InvitePayload,
-  type SharedScore,
+  type OwnScore,
 } from './keyExchange';
 import { addMemberKeyring, ensureOrganiserSeed, readSecrets } from './secrets';
 
@@ -30,6 +31,9 @@ export interface HouseholdClient {
 
 /** The lookup part of a code found an invite, but the secret part does not open it. */
 export class WrongSecretError extends Error {}
+
+/** The organiser has opened an invite of their own. */
+export class OwnInviteError extends Error {}
 
 /** The household has a key, and this phone does not hold it. */
 export class MissingKeyError extends Error {}
@@ -88,14 +92,15 @@ export async function connectToHousehold(client: HouseholdClient) {
 export async function synchronizeHousehold(
   client: HouseholdClient,
   ownProfileId: string | undefined,
-  ownScore: SharedScore | null,
+  ownScore: OwnScore | undefined,
 ): Promise<void> {
   const { household, key } = await connectToHousehold(client);
   const self = household.members.find(({ profileId }) => profileId === ownProfileId);
-  if (!self?.isSharingScore || ownScore === null) {
+  if (!self?.isSharingScore || ownScore === undefined) {
     return;
   }
-  if (openScore(self.profileId, self.score?.ciphertext ?? '', key)?.score !== ownScore.score) {
+  const sharedScore = openScore(self.profileId, self.score?.ciphertext ?? '', key)?.score ?? null;
+  if (sharedScore !== ownScore.score) {
     const ciphertext = sealScore(self.profileId, ownScore, key);
     const body = { ciphertext, keyVersion: household.keyVersion };
     await unwrapResponse(client.api.PUT('/household/score', { body }));
@@ -134,6 +139,11 @@ export async function lookUpInvite(api: ApiClient, code: InviteCode): Promise<Op
   return { code, preview, payload };
 }
 
+async function isInHousehold(api: ApiClient, householdId: string): Promise<boolean> {
+  const { subscription } = await unwrapResponse(api.GET('/overview'));
+  return subscription?.id === householdId;
+}
+
 export async function acceptInvite(
   client: HouseholdClient,
   { code, payload }: OpenedInvite,
@@ -142,7 +152,17 @@ export async function acceptInvite(
   const { keyring, sealedPublicKey } = createMemberDevice(code, payload, profileId);
   await addMemberKeyring(client.secureStore, keyring);
   const body = { lookupCode: code.lookupCode, isAdult, sealedPublicKey };
-  await unwrapResponse(client.api.POST('/invites/accept', { body }));
+  try {
+    await unwrapResponse(client.api.POST('/invites/accept', { body }));
+  } catch (error) {
+    // An earlier attempt may have used the invite, and its reply been lost.
+    if (
+      getProblemCode(error) !== 'inviteUsed' ||
+      !(await isInHousehold(client.api, payload.householdId))
+    ) {
+      throw error;
+    }
+  }
 }
 
 export function setScoreSharing(api: ApiClient, enabled: boolean) {

@@ -33,7 +33,10 @@ export async function readSecrets(secureStore: SecureStore): Promise<HouseholdSe
 /** Returns this phone's organiser seed, after creating it if there is none. */
 export async function ensureOrganiserSeed(secureStore: SecureStore): Promise<string> {
   const secrets = await readSecrets(secureStore);
-  const organiserSeed = secrets.organiserSeed ?? encodeKey(generateKey());
+  if (secrets.organiserSeed !== undefined) {
+    return secrets.organiserSeed;
+  }
+  const organiserSeed = encodeKey(generateKey());
   await secureStore.setItem('householdKeys', serializeSecrets({ ...secrets, organiserSeed }));
   return organiserSeed;
 }

@@ -5,8 +5,9 @@ import { useServices } from '../../platform/ServicesContext';
 import { useDeepLinks } from '../../platform/useDeepLinks';
 import { useIsOffline } from '../../platform/useIsOffline';
 import { useOnForeground } from '../../platform/useOnForeground';
-import { useOwnScore } from '../checkup/useCheckup';
+import { useCheckup } from '../checkup/useCheckup';
 import { useOverview } from '../overview/useOverview';
+import { OWN_PROFILE_ID } from '../profiles/localProfile';
 import { useIsSignedIn } from '../session/hooks';
 import { useHousehold, useHouseholdMutation } from './hooks';
 import { findCodeInLink } from './inviteCode';
@@ -30,18 +31,18 @@ export function useInviteLinks(): void {
 export function useHouseholdSync(): void {
   const { clock } = useServices();
   const overview = useOverview().data;
-  const { view, hasSecrets } = useHousehold({ shouldFetch: false });
-  const score = useOwnScore();
+  const { view, hasSecrets } = useHousehold();
+  const { score, hasAllInputs } = useCheckup(OWN_PROFILE_ID);
   const isOffline = useIsOffline();
   const isSignedIn = useIsSignedIn();
 
   const ownProfile = overview?.profiles.find(({ managed }) => !managed);
   const keyStatus = overview?.householdKey;
-  const sharedScore =
-    view?.keyVersion === keyStatus?.keyVersion
-      ? view?.members.find(({ profileId }) => profileId === ownProfile?.id)?.sharedScore?.score
-      : undefined;
-  const isScoreStale = ownProfile?.shareScore === true && score !== null && score !== sharedScore;
+  const self = view?.members.find(({ profileId }) => profileId === ownProfile?.id);
+  // A rotation deletes every score, so a view of an earlier key says nothing about the server's.
+  const isViewCurrent = view?.keyVersion === keyStatus?.keyVersion;
+  const sharedScore = (isViewCurrent ? self?.sharedScore?.score : null) ?? null;
+  const isScoreStale = ownProfile?.shareScore === true && hasAllInputs && score !== sharedScore;
   const hasKeyWork =
     overview?.subscription?.role === 'organiser' &&
     (keyStatus?.isRotationDue === true || view?.hasKeyWork === true);
@@ -49,7 +50,7 @@ export function useHouseholdSync(): void {
     isSignedIn && !isOffline && hasSecrets && overview?.subscription?.status !== 'expired';
 
   const { mutate } = useHouseholdMutation((client) => {
-    const ownScore = score === null ? null : { score, date: toCalendarDate(clock.getNow()) };
+    const ownScore = hasAllInputs ? { score, date: toCalendarDate(clock.getNow()) } : undefined;
     return synchronizeHousehold(client, ownProfile?.id, ownScore);
   });
 
@@ -62,7 +63,7 @@ export function useHouseholdSync(): void {
   const handleChange = useEffectEvent(synchronizeIfDue);
   useEffect(
     () => handleChange(),
-    [canSynchronize, hasKeyWork, isScoreStale, score, view?.isKeyMissing],
+    [canSynchronize, hasKeyWork, isScoreStale, score, keyStatus?.keyVersion, view?.isKeyMissing],
   );
   useOnForeground(synchronizeIfDue);
 }

@@ -12,6 +12,8 @@ import type { HouseholdSecrets } from './secrets';
 export type MemberView = Schemas['HouseholdMember'] & {
   /** Null if they share no score, or this phone cannot open it. */
   sharedScore: SharedScore | null;
+  /** True if they have shared a score that this phone lacks the key for. */
+  isScoreLocked: boolean;
   /** On the organiser's phone: their device cannot be sent the key without a new invite. */
   needsReconnection: boolean;
 };
@@ -42,6 +44,7 @@ export function buildHouseholdView(
   const members = household.members.map((member) => ({
     ...member,
     sharedScore: key && openScore(member.profileId, member.score?.ciphertext ?? '', key),
+    isScoreLocked: key === null && member.score !== undefined,
     needsReconnection:
       seed !== undefined && member.role === 'member' && openMemberPublicKey(seed, member) === null,
   }));

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ConnectionError } from '../../api/errors';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useDialog } from '../../components/DialogProvider';
@@ -11,7 +12,11 @@ import { SkeletonRows } from '../../components/Skeleton';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
-import { useHousehold, useRefreshHousehold } from '../../features/household/hooks';
+import {
+  useHousehold,
+  useRefreshHousehold,
+  useRefreshHouseholdOnFocus,
+} from '../../features/household/hooks';
 import { useLeaveHousehold } from '../../features/household/mutations';
 import { useOverview } from '../../features/overview/useOverview';
 import { getPeriodEndKind, type Subscription } from '../../features/plan/subscription';
@@ -19,11 +24,12 @@ import { OWN_PROFILE_ID } from '../../features/profiles/localProfile';
 import { useProfile } from '../../features/profiles/useProfiles';
 import { useIsSignedIn } from '../../features/session/hooks';
 import { formatTimestampDate } from '../../format/calendarDate';
-import { OverviewPlaceholder } from '../breaches/OverviewStates';
+import { OverviewPlaceholder, SavedCopyNotice } from '../breaches/OverviewStates';
 import { ErrorBanner, LoadError, useShowError } from '../shared/errorViews';
 import { HouseholdIntro } from './HouseholdIntro';
 import { InviteList } from './InviteList';
 import { PeopleList } from './PeopleList';
+import { PlanNotice } from './PlanNotice';
 import { ReconnectNotice } from './ReconnectNotice';
 import { SharingRow } from './SharingRow';
 import { useOpenNewInvite } from './useOpenNewInvite';
@@ -48,7 +54,8 @@ export function HouseholdScreen() {
 function SharedHousehold({ subscription }: { subscription: Subscription }) {
   const { t } = useTranslation('household');
   const navigation = useNavigation();
-  const { view, error, isFetching } = useHousehold();
+  const { view, error } = useHousehold();
+  useRefreshHouseholdOnFocus();
   const refreshHousehold = useRefreshHousehold();
   const { openNewInvite, isCreating } = useOpenNewInvite();
   const isAdult = useProfile(OWN_PROFILE_ID)?.isAdult ?? true;
@@ -70,28 +77,21 @@ function SharedHousehold({ subscription }: { subscription: Subscription }) {
       }
     >
       <SeatSummary subscription={subscription} />
-      {isExpired && (
-        <Banner
-          tone="warning"
-          title={t('expired.title')}
-          message={t('expired.message')}
-          action={{
-            label: t('expired.action'),
-            arrow: 'chevron',
-            onPress: () => navigation.navigate('Plan'),
-          }}
-        />
-      )}
+      <PlanNotice subscription={subscription} />
       {view === undefined && error === null && (
         <SkeletonRows rowCount={subscription.seats.length} />
       )}
       {view === undefined && error !== null && (
-        <LoadError error={error} onRetry={refreshHousehold} isRetrying={isFetching} />
+        <LoadError error={error} onRetry={refreshHousehold} />
       )}
       {view && (
         <>
-          <ErrorBanner error={error} onRetry={refreshHousehold} />
-          {view.isKeyMissing && isAdult && !isExpired && (
+          {error instanceof ConnectionError ? (
+            <SavedCopyNotice />
+          ) : (
+            <ErrorBanner error={error} onRetry={refreshHousehold} />
+          )}
+          {view.isKeyMissing && (isAdult || isOrganiser) && !isExpired && (
             <ReconnectNotice subscription={subscription} />
           )}
           <PeopleList subscription={subscription} view={view} canAddPeople={canAddPeople} />

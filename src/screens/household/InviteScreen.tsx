@@ -27,9 +27,12 @@ import { radius, spacing } from '../../theme/tokens';
 import { LoadError, useShowError } from '../shared/errorViews';
 import { useCopyText } from '../tools/useCopyText';
 
+/** The two people are often in the same room, so the screen notices soon that the code was used. */
+const POLL_INTERVAL_MS = 4000;
+
 export function InviteScreen({ navigation, route }: ScreenProps<'HouseholdInvite'>) {
   const { t } = useTranslation('household', { keyPrefix: 'invite' });
-  const { view, error, isFetching } = useHousehold();
+  const { view, error, isFetching } = useHousehold({ refetchInterval: POLL_INTERVAL_MS });
   const refreshHousehold = useRefreshHousehold();
   const { invite, code } =
     view?.invites.find((entry) => entry.invite.id === route.params.inviteId) ?? {};
@@ -118,7 +121,7 @@ function OpenInvite({ invite, code, reconnectedName }: OpenInviteProps) {
           {t('instruction')}
         </Text>
         <View accessible role="img" aria-label={t('qrLabel')} style={styles.qrCode}>
-          <QRCode value={link} size={180} color={themes.light.colors.text} />
+          <QRCode value={link} size={160} color={themes.light.colors.text} />
         </View>
         <Text selectable variant="title" align="center" style={styles.code}>
           {codeText}

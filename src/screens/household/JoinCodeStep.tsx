@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -10,7 +11,8 @@ import { Text } from '../../components/Text';
 import { formatCode } from '../../crypto/base32Code';
 import { codeFormSchema } from '../../features/household/forms';
 import { readCodeCharacters, type InviteCode } from '../../features/household/inviteCode';
-import { lookUpInvite, type OpenedInvite } from '../../features/household/requests';
+import { lookUpInvite, OwnInviteError, type OpenedInvite } from '../../features/household/requests';
+import { useOverview } from '../../features/overview/useOverview';
 import { useApi, useIsSignedIn } from '../../features/session/hooks';
 import { useRequireSignIn } from '../../features/session/useRequireSignIn';
 import { useServices } from '../../platform/ServicesContext';
@@ -19,6 +21,8 @@ import { HouseholdErrorBanner } from './householdErrors';
 
 interface JoinCodeStepProps {
   initialCode: string;
+  /** A code from a link needs no typing, so a signed-in user skips this step. */
+  isFromLink: boolean;
   onOpened(invite: OpenedInvite): void;
 }
 
@@ -28,10 +32,11 @@ function tidyCode(text: string): string {
   return characters === null ? text : formatCode(characters);
 }
 
-export function JoinCodeStep({ initialCode, onOpened }: JoinCodeStepProps) {
+export function JoinCodeStep({ initialCode, isFromLink, onOpened }: JoinCodeStepProps) {
   const { t } = useTranslation('household', { keyPrefix: 'join' });
   const api = useApi();
   const { clipboard } = useServices();
+  const subscription = useOverview().data?.subscription;
   const isSignedIn = useIsSignedIn();
   const requireSignIn = useRequireSignIn();
   const showError = useShowError();
@@ -40,7 +45,13 @@ export function JoinCodeStep({ initialCode, onOpened }: JoinCodeStepProps) {
     resolver: zodResolver(codeFormSchema),
   });
   const lookup = useMutation({
-    mutationFn: (code: InviteCode) => lookUpInvite(api, code),
+    async mutationFn(code: InviteCode) {
+      const invite = await lookUpInvite(api, code);
+      if (subscription?.role === 'organiser' && subscription.id === invite.payload.householdId) {
+        throw new OwnInviteError('the invite is for the household that this user organises');
+      }
+      return invite;
+    },
     onSuccess: (invite) => onOpened(invite),
   });
 
@@ -49,6 +60,13 @@ export function JoinCodeStep({ initialCode, onOpened }: JoinCodeStepProps) {
       lookup.mutate(code);
     }
   });
+
+  const submitLinkedCode = useEffectEvent(() => {
+    if (isFromLink && isSignedIn) {
+      void submit();
+    }
+  });
+  useEffect(() => submitLinkedCode(), []);
 
   async function pasteCode(): Promise<void> {
     setValue('code', tidyCode(await clipboard.getText()), { shouldValidate: true });
@@ -61,13 +79,13 @@ export function JoinCodeStep({ initialCode, onOpened }: JoinCodeStepProps) {
     >
       <Illustration icon="people-outline" />
       <Text role="heading" variant="headline" align="center">
-        {t('heading')}
+        {t(isFromLink ? 'linkHeading' : 'heading')}
       </Text>
       <FormTextField
         control={control}
         name="code"
         label={t('codeLabel')}
-        hint={t('instruction')}
+        hint={isFromLink ? undefined : t('instruction')}
         placeholder="XXXX-XXXX-XXXX-XXXX-XXXX-XXXX-XXXX"
         autoCapitalize="characters"
         autoCorrect={false}

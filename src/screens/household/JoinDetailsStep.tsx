@@ -6,7 +6,6 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormRadioList, FormTextField } from '../../components/FormFields';
 import { HeroCard } from '../../components/HeroCard';
-import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { BulletList } from '../../components/StepList';
 import { Text } from '../../components/Text';
@@ -15,9 +14,16 @@ import { useJoinHousehold } from '../../features/household/mutations';
 import type { OpenedInvite } from '../../features/household/requests';
 import { OWN_PROFILE_ID } from '../../features/profiles/localProfile';
 import { useProfile } from '../../features/profiles/useProfiles';
+import { StepScreen } from '../shared/StepScreen';
 import { HouseholdErrorBanner } from './householdErrors';
 
-export function JoinDetailsStep({ invite, onJoined }: { invite: OpenedInvite; onJoined(): void }) {
+interface JoinDetailsStepProps {
+  invite: OpenedInvite;
+  onBack(): void;
+  onJoined(): void;
+}
+
+export function JoinDetailsStep({ invite, onBack, onJoined }: JoinDetailsStepProps) {
   const { t } = useTranslation('household', { keyPrefix: 'join' });
   const profile = useProfile(OWN_PROFILE_ID);
   const joining = useJoinHousehold(invite);
@@ -33,7 +39,7 @@ export function JoinDetailsStep({ invite, onJoined }: { invite: OpenedInvite; on
   const submit = handleSubmit((values) => joining.mutate(values, { onSuccess: onJoined }));
 
   return (
-    <Screen title={t('title')}>
+    <StepScreen title={t('title')} onBack={onBack}>
       <HeroCard>
         <Stack direction="row" gap="md">
           <Avatar name={name} size={48} />
@@ -76,6 +82,6 @@ export function JoinDetailsStep({ invite, onJoined }: { invite: OpenedInvite; on
         isLoading={joining.isPending}
         onPress={submit}
       />
-    </Screen>
+    </StepScreen>
   );
 }

@@ -31,7 +31,7 @@ import { useOpenNewInvite } from './useOpenNewInvite';
 
 export function MemberScreen({ route }: ScreenProps<'HouseholdMember'>) {
   const { t } = useTranslation('household');
-  const { view } = useHousehold({ shouldFetch: false });
+  const { view } = useHousehold();
   const isOrganiser = useOverview().data?.subscription?.role === 'organiser';
   const member = view?.members.find(({ profileId }) => profileId === route.params.profileId);
 

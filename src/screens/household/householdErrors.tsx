@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { getProblemCode } from '../../api/errors';
 import { Banner } from '../../components/Banner';
 import { useDialog } from '../../components/DialogProvider';
-import { MissingKeyError, WrongSecretError } from '../../features/household/requests';
+import {
+  MissingKeyError,
+  OwnInviteError,
+  WrongSecretError,
+} from '../../features/household/requests';
 import { ErrorBanner, useShowError } from '../shared/errorViews';
 
 const PROBLEM_CODES = [
@@ -20,6 +24,9 @@ const PROBLEM_CODES = [
 function getHouseholdProblem(error: unknown) {
   if (error instanceof WrongSecretError) {
     return 'wrongSecret';
+  }
+  if (error instanceof OwnInviteError) {
+    return 'ownInvite';
   }
   if (error instanceof MissingKeyError) {
     return 'missingKey';

@@ -2,7 +2,7 @@ import type { MemberView } from '../../features/household/view';
 
 /** Returns the `people` string key for a member who shows no score. */
 export function getNoScoreReason(
-  { role, isAdult, needsReconnection, isSharingScore }: MemberView,
+  { role, isAdult, needsReconnection, isScoreLocked, isSharingScore }: MemberView,
   isViewerAdult: boolean,
 ) {
   if (!isViewerAdult) {
@@ -13,6 +13,9 @@ export function getNoScoreReason(
   }
   if (needsReconnection) {
     return 'needsReconnection';
+  }
+  if (isScoreLocked) {
+    return 'locked';
   }
   return isSharingScore ? 'waiting' : 'notSharing';
 }

@@ -3,11 +3,13 @@ import { HouseholdScreen } from './HouseholdScreen';
 import { InviteScreen } from './InviteScreen';
 import { JoinScreen } from './JoinScreen';
 import { MemberScreen } from './MemberScreen';
+import { OwnNameScreen } from './OwnNameScreen';
 
 export const householdScreens = (
   <>
     <Stack.Screen name="Household" component={HouseholdScreen} />
     <Stack.Screen name="HouseholdMember" component={MemberScreen} />
+    <Stack.Screen name="HouseholdOwnName" component={OwnNameScreen} />
     <Stack.Screen name="HouseholdInvite" component={InviteScreen} />
     <Stack.Screen
       name="JoinHousehold"

@@ -9,6 +9,7 @@ import {
   openHousehold,
   submitCode,
 } from '../../support/household';
+import { interceptReplies } from '../../support/interceptReplies';
 import { createPhone, renderApp } from '../../support/renderApp';
 import { setUpServer } from '../../support/setUpServer';
 
@@ -125,4 +126,58 @@ test('a member leaves the household', async () => {
 
   await app.findByText('You’ve left the household');
   expect((await getHousehold(sam)).members).toHaveLength(1);
+});
+
+test('Welcome leads to typing a code', async () => {
+  const app = await renderApp(createPhone(getServer()), { showsWelcome: true });
+
+  await app.press('I have an invite code');
+
+  expect(await app.findByLabelText('Invite code')).toBeOnTheScreen();
+});
+
+async function openLink(person, code) {
+  const phone = await createNewPhone(getServer(), person);
+  phone.links.initialUrl = formatInviteLink(code);
+  return renderApp(phone);
+}
+
+test('a link takes a signed-in user straight to the invitation', async () => {
+  const { code } = await createOpenInvite();
+
+  const app = await openLink(await createUser(getServer(), 'Alex'), code);
+
+  expect(await app.findByText('Sam has invited you')).toBeOnTheScreen();
+});
+
+test('an organiser who enters their own code is told so', async () => {
+  const { sam, code } = await createOpenInvite();
+  const app = await openHousehold(await createUsualPhone(getServer(), sam));
+  await app.findByText('Sam (you)');
+
+  app.phone.links.emitUrl(formatInviteLink(code));
+
+  expect(await app.findByText('That’s your own invite')).toBeOnTheScreen();
+});
+
+test('Back from the invitation returns to the code', async () => {
+  const { code } = await createOpenInvite();
+  const { app } = await enterCode(code);
+  await app.findByText('Sam has invited you');
+
+  await app.press('Back');
+
+  expect(await app.findByDisplayValue(formatInviteCode(code))).toBeOnTheScreen();
+});
+
+test('retrying after the reply to joining was lost succeeds', async () => {
+  const { app } = await enterCode((await createOpenInvite()).code);
+  const loseFirstReply = jest.fn().mockRejectedValueOnce(new TypeError('Network request failed'));
+  interceptReplies(app.phone, '/invites/accept', loseFirstReply);
+  await app.press('Yes, 18 or over', 'radio');
+  await app.press('Join household');
+
+  await app.press('Try again');
+
+  expect(await app.findByText('You’ve joined')).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
-import { createInviteCode, createPerson } from '../../../dev/householdSetup';
+import { addMember, addProfile, createInviteCode, createPerson } from '../../../dev/householdSetup';
 import { createSampleHousehold } from '../../../dev/sampleHousehold';
 import { SAMPLE_HOUSEHOLD_KEYS } from '../../../dev/sampleLogin';
 import { QUESTION_IDS } from '../../../src/content/checkup/questions';
 import { formatInviteCode } from '../../../src/features/household/inviteCode';
+import { buyPlan } from '../../fixtures/plan';
 import type { Scenes } from '../scene';
 
 const WEAK_QUESTION_IDS = ['passwordManager', 'mobileAccountPassword'];
@@ -29,7 +30,6 @@ export const scenes: Scenes = {
       secureEntries: { householdKeys: SAMPLE_HOUSEHOLD_KEYS },
     });
     await app.waitForText('Watch is active');
-    await app.capture('home');
     await app.press('Household');
     await app.press('Share my overall score', 'switch');
     await app.page.getByRole('switch', { checked: true, disabled: false }).waitFor();
@@ -68,6 +68,75 @@ export const scenes: Scenes = {
     }
   },
 
+  async firstInvite({ startServer, launch }) {
+    const server = await startServer();
+    const account = await server.signIn('sam@example.com');
+    await buyPlan(account, 'household.year');
+    const app = await launch({ account });
+    await app.press('Household');
+    await app.waitForText('Invite someone');
+    await app.capture('new-plan');
+    await app.press('Invite someone');
+    await app.capture('own-name');
+    await app.fill('Your name', 'Sam');
+    await app.press('Make the invite');
+    await app.waitForText('Ask them to scan this');
+    await server.console.post('/clock', { days: 7 });
+    await app.waitForText('This invite no longer works');
+    await app.capture('invite-closed');
+  },
+
+  async loading({ startServer, launch }) {
+    const server = await startServer();
+    const app = await launch({
+      account: await createSampleHousehold(server.console, server.apiUrl),
+      secureEntries: { householdKeys: SAMPLE_HOUSEHOLD_KEYS },
+    });
+    await app.waitForText('5 of 6 places used');
+    const json = { status: 503, title: 'Unavailable', code: 'unavailable' };
+    await app.page.route('**/household', () => undefined);
+    await app.press('Household');
+    await app.capture('loading');
+    await app.press('Back');
+    await app.page.unroute('**/household');
+    await app.page.route('**/household', (route) => route.fulfill({ status: 503, json }));
+    await app.press('Household');
+    await app.waitForText('Hearthwatch isn’t answering');
+    await app.capture('error');
+    await app.page.unroute('**/household');
+    await app.press('Try again');
+    await app.waitForText('Alex');
+    await app.press('Back');
+    await app.steer(({ network }) => network.setConnected(false));
+    await app.press('Household');
+    await app.capture('offline');
+  },
+
+  async planLimits({ startServer, launch }) {
+    const server = await startServer();
+    const sam = await createPerson(await server.signIn('sam@example.com'), 'Sam');
+    await buyPlan(sam.account, 'extended.month');
+    for (const name of ['Nan', 'Grandad', 'Great-aunt Wilhelmina', 'Bert', 'Ivy']) {
+      await addProfile(sam.account, name, { managed: true });
+    }
+    const alex = await createPerson(await server.signIn('alex@example.com'), 'Alex');
+    await addMember(sam, alex);
+    await buyPlan(sam.account, 'household.month');
+
+    async function captureHousehold({ account, secureStore }: typeof sam, name: string) {
+      const householdKeys = (await secureStore.getItem('householdKeys')) ?? undefined;
+      const app = await launch({ account, secureEntries: { householdKeys } });
+      await app.press('Household');
+      await app.waitForText('Share my overall score');
+      await app.capture(name);
+    }
+
+    await captureHousehold(sam, 'over-limit');
+    await captureHousehold(alex, 'member-over-limit');
+    await server.console.post('/store-events', { email: 'sam@example.com', event: 'refund' });
+    await captureHousehold(sam, 'expired');
+  },
+
   async join({ startServer, launch }) {
     const server = await startServer();
     const sam = await createPerson(await server.signIn('sam@example.com'), 'Sam');
@@ -84,7 +153,7 @@ export const scenes: Scenes = {
     await app.capture('sign-in');
     await app.fill('Email address', 'robin@example.com');
     await app.press('Email me a code');
-    await app.waitForText('Six-digit code');
+    await app.waitForText('Check your email');
     await app.capture('sign-in-code');
     await app.fill('Six-digit code', await server.console.getLatestCode('robin@example.com'));
     await app.waitForText('Part of the code is wrong');
