@@ -2,13 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
+import { FCA_HELPLINE_NUMBER } from '../../content/firmCheck/fca';
 import type { CheckResult } from '../../features/firmCheck/types';
 import { describeFinding, listNotableFindings } from '../../features/firmCheck/wording';
+import { useLinks } from '../shared/useLinks';
 import { TONE_ICONS } from './toneIcons';
 
 /** The reasons for the verdict. Under "Can't tell", the worst is a banner so that it is not missed. */
 export function Findings({ result }: { result: CheckResult }) {
   const { t } = useTranslation('firmCheck');
+  const { callNumber } = useLinks();
   const reasons = listNotableFindings(result).map(describeFinding);
   const [worstReason] = reasons;
   const isConcerning = worstReason?.tone === 'danger' || worstReason?.tone === 'warning';
@@ -32,7 +35,14 @@ export function Findings({ result }: { result: CheckResult }) {
         ))}
       </RowGroup>
       {result.verdict === 'ok' && (
-        <Banner title={t('result.permissionsTitle')} message={t('result.permissionsDetail')} />
+        <Banner
+          title={t('result.permissionsTitle')}
+          message={t('result.permissionsDetail')}
+          action={{
+            label: t('result.permissionsAction', { number: FCA_HELPLINE_NUMBER }),
+            onPress: () => callNumber(FCA_HELPLINE_NUMBER),
+          }}
+        />
       )}
     </>
   );

@@ -158,6 +158,14 @@ test('says under "Looks OK" that the firm’s permissions were not checked', asy
   expect(await app.findByText('Check it’s allowed to offer this')).toBeOnTheScreen();
 });
 
+test('calls the FCA about the firm’s permissions', async () => {
+  const { app } = await checkAcme(createCheckResult({ verdict: 'ok' }));
+
+  await app.press('Ring the FCA');
+
+  expect(app.phone.links.openedUrls).toEqual(['tel:08001116768']);
+});
+
 test('shows a refused website beside its field and keeps the text', async () => {
   const { app } = await checkAcme(createProblem(400, 'invalidWebsite'), 'acme');
 
