@@ -133,3 +133,11 @@ export function getCheckupDeletions(database: LocalDatabase, profileId: string):
     readRecords(database, collection, profileId).map(({ id }) => deleteRecord(collection, id)),
   );
 }
+
+/** Deletes a profile's answers, completions and scores. Its identity kit ticks remain. */
+export function deleteAnswers(database: LocalDatabase, profileId: string): Promise<void> {
+  const deletions = getCheckupDeletions(database, profileId);
+  return database.write(
+    deletions.filter(({ collection }) => collection !== kitCompletionCollection),
+  );
+}

@@ -12,6 +12,7 @@ import { useCheckup } from '../../features/checkup/useCheckup';
 import { useScoreHistory } from '../../features/checkup/useScoreHistory';
 import type { TabScreenProps } from '../../routes/navigators';
 import { AREA_ICONS } from './appearance';
+import { DeleteAnswersButton } from './DeleteAnswersButton';
 import { LevelPill } from './LevelPill';
 import { MissingAlertsNotice, PendingQuestionsNotice } from './notices';
 import { ProfileSwitcher, useManagedName, useSelectedProfileId } from './ProfileSwitcher';
@@ -94,6 +95,7 @@ export function CheckupScreen({ navigation, route }: TabScreenProps<'Checkup'>) 
           />
         </RowGroup>
       )}
+      {score !== null && <DeleteAnswersButton profileId={profileId} />}
     </Screen>
   );
 }
