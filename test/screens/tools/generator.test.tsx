@@ -32,7 +32,7 @@ test.each([
 ])('at length %s, disables %s', async (length, name) => {
   const app = await openTool('Password generator');
 
-  await app.press(length, 'tab');
+  await app.press(length, 'radio');
 
   expect(app.getByRole('button', { name })).toBeDisabled();
 });
@@ -40,7 +40,7 @@ test.each([
 describe('with 12 digits only', () => {
   async function selectDigits() {
     const app = await openTool('Password generator');
-    await app.press('12', 'tab');
+    await app.press('12', 'radio');
     for (const name of ['Capital letters', 'Small letters', 'Symbols']) {
       await app.press(name, 'switch');
     }

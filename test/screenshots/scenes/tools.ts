@@ -61,7 +61,7 @@ export const scenes: Scenes = {
     await app.capture('tab-empty');
     await app.press('Password generator');
     await app.capture('generator-password');
-    await app.press('64', 'tab');
+    await app.press('64', 'radio');
     await app.capture('generator-longest');
     await app.press('Passphrase', 'tab');
     await app.capture('generator-passphrase');

@@ -2,10 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { Chips } from '../../../components/Chips';
 import { IconButton } from '../../../components/IconButton';
-import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { useIsLargeText } from '../../../theme/useIsLargeText';
 
 interface LengthControlProps {
   value: number;
@@ -26,8 +24,6 @@ export function LengthControl({
   onChange,
 }: LengthControlProps) {
   const { t } = useTranslation('tools', { keyPrefix: 'generator' });
-  // At large text sizes a SegmentedControl gives each preset its own row.
-  const PresetChoice = useIsLargeText() ? Chips : SegmentedControl;
   return (
     <Card>
       <Stack direction="row" gap="sm">
@@ -50,7 +46,7 @@ export function LengthControl({
           onPress={() => onChange(value + 1)}
         />
       </Stack>
-      <PresetChoice
+      <Chips
         label={t('length')}
         options={presets.map(String).map((preset) => ({ value: preset, label: preset }))}
         value={String(value)}
