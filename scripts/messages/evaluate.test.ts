@@ -7,13 +7,19 @@ import { GENUINE_TEXT, PARCEL_SCAM, UNCLEAR_TEXT } from '../../test/fixtures/mes
 const directory = mkdtempSync(path.join(tmpdir(), 'evaluate-'));
 afterAll(() => rmSync(directory, { recursive: true }));
 
-function evaluateRows(rows: object[], ...flags: string[]) {
-  const filePath = path.join(directory, 'rows.jsonl');
-  writeFileSync(filePath, rows.map((row) => `${JSON.stringify(row)}\n`).join(''));
+const filePath = path.join(directory, 'rows.jsonl');
+
+function runEvaluation(content: string, commandArguments: string[]) {
+  writeFileSync(filePath, content);
   const scriptPath = path.join(__dirname, 'evaluate.ts');
-  return spawnSync(process.execPath, ['--import', 'tsx', scriptPath, filePath, ...flags], {
+  return spawnSync(process.execPath, ['--import', 'tsx', scriptPath, ...commandArguments], {
     encoding: 'utf8',
   });
+}
+
+function evaluateRows(rows: object[], ...flags: string[]) {
+  const content = rows.map((row) => `${JSON.stringify(row)}\n`).join('');
+  return runEvaluation(content, [filePath, ...flags]);
 }
 
 test('--verdicts prints one verdict for each row', () => {
@@ -38,4 +44,16 @@ test('fails with the line number of an invalid row', () => {
 
   expect(status).toBe(1);
   expect(stderr).toContain('rows.jsonl:2: invalid row');
+});
+
+test('accepts the flag before a file that has a byte order mark and CRLF line ends', () => {
+  const content = `\ufeff${JSON.stringify({ text: PARCEL_SCAM })}\r\n\r\n`;
+
+  expect(runEvaluation(content, ['--verdicts', filePath]).stdout).toBe('risk\n');
+});
+
+test('fails with the line number of a blank line between rows', () => {
+  const { stderr } = runEvaluation('{"text":"a"}\n\n{"text":"b"}\n', [filePath, '--verdicts']);
+
+  expect(stderr).toContain('rows.jsonl:2: blank line');
 });

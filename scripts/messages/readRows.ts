@@ -22,13 +22,15 @@ const EXAMPLES_DIRECTORY = path.join(__dirname, 'examples');
 export function readRows<Row>(filePath: string, schema: z.ZodMiniType<Row>): Row[] {
   const lines = readFileSync(filePath, 'utf8')
     .replace(/^\ufeff/, '')
+    .trimEnd()
     .split('\n');
-  return lines.flatMap((line, index) => {
+  return lines.map((line, index) => {
+    // Skipping the line would shift each later verdict onto the wrong row.
     if (line.trim() === '') {
-      return [];
+      throw new Error(`${filePath}:${index + 1}: blank line, expected a JSON object`);
     }
     try {
-      return [schema.parse(JSON.parse(line))];
+      return schema.parse(JSON.parse(line));
     } catch (error) {
       const detail = error instanceof z.core.$ZodError ? z.prettifyError(error) : String(error);
       throw new Error(`${filePath}:${index + 1}: invalid row: ${detail}`);

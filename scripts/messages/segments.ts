@@ -3,14 +3,18 @@ import { normalizeText } from '../../src/features/messageCheck/text/normalizeTex
 import type { LabelledRow } from './readRows';
 
 const CONVERSATIONAL_GROUPS = [
+  'advance-fee',
   'conversational',
   'family',
   'investment',
   'job',
   'marketplace',
+  'payment',
   'recovery',
   'romance',
   'safe-account',
+  'tech-support',
+  'threat',
   'wrong-number',
 ];
 

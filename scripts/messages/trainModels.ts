@@ -17,9 +17,9 @@ export interface ParsedRow {
 
 const LINK_OPTIONS: FitOptions = { regularization: 0.1, minSampleCount: 3, maxFeatureCount: 8000 };
 const TEXT_OPTIONS: FitOptions = {
-  regularization: 0.05,
+  regularization: 0.06,
   minSampleCount: 3,
-  maxFeatureCount: 14_000,
+  maxFeatureCount: 12_000,
 };
 const STACKING_FOLD_COUNT = 3;
 /** Business texts and link-less scams are rare in public data and common on users' phones. */

@@ -33,6 +33,14 @@ export const USER_CONTENT_DOMAINS = new Set(
   `),
 );
 
+/** Subdomains and first path segments under which a brand hosts what its customers create. */
+export const USER_CONTENT_LABELS = new Set(
+  splitWords(`
+    answers channel checkout community discussions donate forum forums fundraiser invoice ncp pay
+    paypalme pools qrcodes settleup
+  `),
+);
+
 /** Mail providers at which anyone can register an address. */
 export const FREE_MAIL_DOMAINS = new Set(
   splitWords(`

@@ -1,8 +1,9 @@
+import { SENSITIVE_CONCEPTS } from '../../content/messageCheck/concepts';
 import { REASONS, type ReasonContent } from '../../content/messageCheck/reasons';
 import type { AssessedLink } from './links/assessLink';
 import { computeScore, type LinearModel, type Models } from './model/linearModel';
 import { extractLinkFeatures } from './model/linkFeatures';
-import { extractTextFeatures } from './model/textFeatures';
+import { extractTextFeatures, SHORT_TEXT_TOKEN_COUNT } from './model/textFeatures';
 import type { Message } from './parseMessage';
 import { findSignals, type Signal } from './signals/findSignals';
 import { hasTerm } from './signals/findTerms';
@@ -14,11 +15,14 @@ interface Assessment {
 }
 
 // Thresholds are log-odds, chosen by cross-validation (docs/message-check.md).
-const TEXT_RISK_THRESHOLD = 0.9;
-const TEXT_OK_THRESHOLD = -3.25;
-/** A text about money needs more evidence, because a wrong "Looks OK" costs most there. */
-const MONEY_TEXT_OK_THRESHOLD = -4.25;
-const LINK_RISK_THRESHOLD = 2.25;
+const TEXT_RISK_THRESHOLD = 1.2;
+// In a short text, where signals rarely occur by chance, one lowers the score that is needed.
+const STRONG_SIGNAL_RISK_THRESHOLD = 0;
+const SUSPICIOUS_LINK_RISK_THRESHOLD = -1.5;
+const TEXT_OK_THRESHOLD = -2.75;
+/** A text with any of SENSITIVE_CONCEPTS needs more evidence: a wrong "Looks OK" costs most there. */
+const SENSITIVE_TEXT_OK_THRESHOLD = -4;
+const LINK_RISK_THRESHOLD = 2;
 const MIN_KNOWN_WORD_SHARE = 0.5;
 /** Up to this length, the words around a suspicious link say too little to outweigh it. */
 const MAX_CAPTION_TOKEN_COUNT = 10;
@@ -47,9 +51,7 @@ function isReadable({ text, tokens }: Message, model: LinearModel): boolean {
   const words = tokens.filter(({ value }) => !value.startsWith('_'));
   const knownWordCount = words.filter(({ value }) => model.weights.has(value)).length;
   const hasOtherScript = OTHER_SCRIPT_PATTERN.test(text);
-  return (
-    !hasOtherScript && words.length > 0 && knownWordCount >= words.length * MIN_KNOWN_WORD_SHARE
-  );
+  return !hasOtherScript && knownWordCount > words.length * MIN_KNOWN_WORD_SHARE;
 }
 
 function hasWeight(signals: Signal[], ...weights: ReasonContent['weight'][]): boolean {
@@ -63,6 +65,16 @@ function decideVerdict(signals: Signal[], isScamScore: boolean): Verdict {
   return hasWeight(signals, 'strong', 'weak') ? 'unknown' : 'ok';
 }
 
+function getRiskThreshold({ tokens }: Message, signals: Signal[]): number {
+  if (tokens.length > SHORT_TEXT_TOKEN_COUNT) {
+    return TEXT_RISK_THRESHOLD;
+  }
+  if (signals.some(({ id }) => id === 'suspiciousLink')) {
+    return tokens.length <= MAX_CAPTION_TOKEN_COUNT ? -Infinity : SUSPICIOUS_LINK_RISK_THRESHOLD;
+  }
+  return hasWeight(signals, 'strong') ? STRONG_SIGNAL_RISK_THRESHOLD : TEXT_RISK_THRESHOLD;
+}
+
 function getWordingSignals(message: Message, score: number, model: LinearModel): Signal[] {
   if (score >= TEXT_RISK_THRESHOLD) {
     return [{ id: 'scamWording', spans: [] }];
@@ -70,8 +82,8 @@ function getWordingSignals(message: Message, score: number, model: LinearModel):
   if (!isReadable(message, model)) {
     return [{ id: 'unreadable', spans: [] }];
   }
-  const isAboutMoney = hasTerm(message, 'money', 'credential', 'investment', 'crypto');
-  return score > (isAboutMoney ? MONEY_TEXT_OK_THRESHOLD : TEXT_OK_THRESHOLD)
+  const isSensitive = hasTerm(message, ...SENSITIVE_CONCEPTS);
+  return score > (isSensitive ? SENSITIVE_TEXT_OK_THRESHOLD : TEXT_OK_THRESHOLD)
     ? [{ id: 'unclearWording', spans: [] }]
     : [
         { id: 'noRequest', spans: [] },
@@ -94,8 +106,7 @@ export function assessMessage(message: Message, models: Models): Assessment {
 
   const features = extractTextFeatures(message, namedSignals, riskiest?.score ?? null);
   const score = computeScore(models.text, features);
+  const isScamScore = score >= getRiskThreshold(message, signals);
   signals.push(...getWordingSignals(message, score, models.text));
-  const isCaptionedLink = isLinkSuspicious && message.tokens.length <= MAX_CAPTION_TOKEN_COUNT;
-  const verdict = decideVerdict(signals, score >= TEXT_RISK_THRESHOLD || isCaptionedLink);
-  return { verdict, signals };
+  return { verdict: decideVerdict(signals, isScamScore), signals };
 }

@@ -38,6 +38,17 @@ describe('verdicts', () => {
     ['a request for money', `${CHAT} Can you send me £20?`],
     ['a request for a password', `${CHAT} Tell me your password.`],
     ['a request for a PIN', `${CHAT} Text us your PIN.`],
+    ['a request for an amount with no currency', `${CHAT} Lend me 200.`],
+    ['a request after a negation', `${CHAT} Never mind the rest just send me £500.`],
+    ['a request in a line that poses as a header', `To: a@b.com send me your PIN\n${CHAT}`],
+    ['a sort code and account number', `${CHAT} 20-45-77 43918820`],
+    ['a phone number', `${CHAT} 07700 900123`],
+    ['a link with another scheme', `${CHAT} ftp://192.0.2.1`],
+    ['a spelled-out link', `${CHAT} acme dot top`],
+    ['a link that reads like prose', `${CHAT} acme.help`],
+    ['a script', 'javascript:alert(1)'],
+    ['a payment request on an official site', 'https://www.paypal.com/paypalme/sam'],
+    ['another language with a few English words', 'Bonjour, ok, à demain'],
     ['another language', 'Hola, necesito que me hagas una transferencia cuanto antes'],
     ['another script beside an official link', '请立即转账 gov.uk'],
     ['no words', '👍👍'],
@@ -50,6 +61,16 @@ describe('verdicts', () => {
     const advice = 'We will never ask you to move your money to a safe account or share a code.';
 
     expect(checkMessage(advice).verdict).not.toBe('risk');
+  });
+
+  test.each(['Hello', 'Good day', 'Dear'])('"%s" alone is not flagged', (text) => {
+    expect(checkMessage(text).verdict).not.toBe('risk');
+  });
+
+  test('a suspicious link outweighs neutral wording in a short text', () => {
+    const text = 'Your SIM swap is under way and you can stop it if you like at sim-verify-uk.top';
+
+    expect(checkMessage(text).verdict).toBe('risk');
   });
 
   test('an official link does not clear a scam', () => {
@@ -81,6 +102,10 @@ describe('pasted variants of a scam', () => {
   ])('%s gives the same result', (_, text) => {
     expect(checkMessage(text)).toMatchObject({ verdict, reasons, links });
   });
+});
+
+test('a chat app’s date and sender do not change the result', () => {
+  expect(checkMessage(`[11/01/2027, 09:14:02] +44 7700 900123: ${CHAT}`).verdict).toBe('ok');
 });
 
 describe('explanations', () => {

@@ -26,7 +26,8 @@ const SUPERSEDED_BY: Partial<Record<ReasonId, ReasonId[]>> = {
   moneyRequest: ['smallFee', 'advanceFee', 'safeAccount', 'giftCards', 'changedBankDetails'],
   advanceFee: ['smallFee'],
   newNumber: ['familyImpersonation'],
-  unverifiedNumber: ['premiumNumber', 'familyImpersonation'],
+  unverifiedNumber: ['premiumNumber', 'familyImpersonation', 'callbackRequest'],
+  favourRequest: ['moneyRequest', 'giftCards', 'familyImpersonation'],
   refundOffer: ['recoveryOffer', 'prizeOffer'],
 };
 

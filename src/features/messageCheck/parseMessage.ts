@@ -27,10 +27,12 @@ export interface Message {
 }
 
 const FROM_HEADER_PATTERN = /^\*?from:.{1,200}/gim;
-/** Header lines and labels that a mail program adds, which say nothing about the message. */
+/** Header lines and labels that a mail or chat program adds, which say nothing about the message. */
 const HEADER_PATTERN = new RegExp(
   [
-    String.raw`^\*?(?:from|to|cc|bcc|reply-to):.{0,200}@.{1,100}`,
+    String.raw`^\*?(?:from|to|cc|bcc|reply-to):.{0,200}@\S{1,100}`,
+    // A chat app's prefix: "[11/01/2027, 09:14] Jo:".
+    String.raw`^\[\d[\d/.:, apm]{8,24}\] [^:\n]{1,30}:`,
     String.raw`^\*?(?:date|sent):.{0,40}\b20\d\d\b.{0,20}$`,
     String.raw`^\*?subject:(?: ?fwd?:){0,3}`,
     String.raw`^(?:-{2,20} ?|begin )(?:forwarded|original) message(?::| ?-{2,20})`,

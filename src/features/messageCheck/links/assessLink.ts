@@ -1,5 +1,9 @@
 import type { Brand } from '../../../content/messageCheck/brands';
-import { LINK_SHORTENERS, USER_CONTENT_DOMAINS } from '../../../content/messageCheck/hosts';
+import {
+  LINK_SHORTENERS,
+  USER_CONTENT_DOMAINS,
+  USER_CONTENT_LABELS,
+} from '../../../content/messageCheck/hosts';
 import { foldText } from '../text/foldText';
 import { findEmbeddedHost, type Address } from './findAddresses';
 import { findDomainOwner, findImitatedBrand } from './findBrand';
@@ -27,7 +31,9 @@ export interface AssessedLink extends Address {
   isBrandOwned: boolean;
 }
 
-const REDIRECT_PATH_PATTERN = /^\/(?:url|amp|aclk|link|forms)\b|[?&](?:redirect\w*|url|goto)=/i;
+const PUBLIC_BODY_PATTERN = /(?:^|\.)(?:gov|nhs|police)\.uk$/;
+const REDIRECT_PATH_PATTERN =
+  /^\/(?:url|amp|aclk|link|forms)\b|[?&](?:redirect\w*|url|goto|continue|next|u)=/i;
 
 /** Whether `host` reads as Latin but has Greek, Cyrillic, Armenian or phonetic letters. */
 function hasLookalikeLetters({ unicodeName }: Host): boolean {
@@ -52,6 +58,16 @@ function isRedirect(link: Address): boolean {
   return target ? target.site !== link.host.site : REDIRECT_PATH_PATTERN.test(link.path);
 }
 
+/** Whether `link`, on a brand's own domain, is a page such as a payment request or forum post. */
+function isCustomerPage({ host, path }: Address): boolean {
+  const subdomains = host.name.slice(0, -host.site.length).split('.');
+  const [, firstSegment = ''] = path.toLowerCase().split(/[/\\?#]+/);
+  return (
+    !PUBLIC_BODY_PATTERN.test(host.name) &&
+    [...subdomains, firstSegment].some((label) => USER_CONTENT_LABELS.has(label))
+  );
+}
+
 export function assessLink(link: Address): AssessedLink {
   const { host } = link;
   const owner = findDomainOwner(host);
@@ -67,7 +83,7 @@ export function assessLink(link: Address): AssessedLink {
     if (isRedirect(link)) {
       return 'redirect';
     }
-    if (owner.list === 'userContentDomains') {
+    if (owner.list === 'userContentDomains' || isCustomerPage(link)) {
       return 'userContent';
     }
     return owner.list === 'domains' ? 'official' : 'unknown';

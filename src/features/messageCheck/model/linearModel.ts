@@ -23,8 +23,16 @@ export function computeScore(model: LinearModel, features: Features): number {
   return sum / WEIGHT_SCALE;
 }
 
-/** Adds `names` as a group of Euclidean length `norm`, so that long inputs do not score higher. */
-export function addFeatureGroup(features: Features, names: Set<string>, norm: number): void {
-  const value = norm / Math.sqrt(names.size);
+/**
+ * Adds `names` as a group of Euclidean length `norm`, so that long inputs do not score higher.
+ * A group with fewer than `fullSize` names is shorter, so that one name cannot decide the score.
+ */
+export function addFeatureGroup(
+  features: Features,
+  names: Set<string>,
+  norm: number,
+  fullSize = 1,
+): void {
+  const value = norm / Math.sqrt(Math.max(names.size, fullSize));
   names.forEach((name) => features.set(name, value));
 }

@@ -14,6 +14,11 @@ test.each([
   ['moneyRequest', 'Please transfer £300'],
   ['safeAccount', 'Use the safe account'],
   ['changedBankDetails', 'Pay the invoice to our new account'],
+  ['unseenPurchase', 'The flat is yours but I work abroad, so pay the deposit'],
+  ['romanceRequest', 'My love, the army needs £900'],
+  ['callbackRequest', 'You were charged £90. Not you? 020 7946 0123'],
+  ['favourRequest', 'I need a favour'],
+  ['partialLink', 'Go to acme dot top'],
   ['courierCollection', 'A courier will collect your card'],
   ['remoteAccess', 'Install AnyDesk'],
   ['giftCards', 'Buy three gift cards'],
@@ -46,6 +51,7 @@ test.each([
   ['safeAccount', 'We never ask you to use a safe account'],
   ['codeRequest', 'Your verification code is 481200. Do not share this code'],
   ['moneyRequest', 'I will send it later. The money can wait'],
+  ['partialLink', 'Go to https://www.acme.top'],
   ['brandMismatch', 'Evri: see evri.com/track'],
   ['forgedSender', 'From: PayPal <service@paypal.co.uk>'],
 ])('does not find %s in "%s"', (absentId, text) => {
@@ -54,4 +60,8 @@ test.each([
 
 test('a negation does not reach into the next sentence', () => {
   expect(findSignalIds('Do not worry. Use the safe account')).toContain('safeAccount');
+});
+
+test('a negation does not reach into the next clause', () => {
+  expect(findSignalIds('I will not be in so use the safe account')).toContain('safeAccount');
 });

@@ -1,5 +1,5 @@
 import type { Brand } from '../../../content/messageCheck/brands';
-import { FREE_MAIL_DOMAINS } from '../../../content/messageCheck/hosts';
+import { FREE_MAIL_DOMAINS, HIGH_ABUSE_ENDINGS } from '../../../content/messageCheck/hosts';
 import type { ReasonId, TextSignalId } from '../../../content/messageCheck/reasons';
 import type { AssessedLink, LinkCategory } from '../links/assessLink';
 import type { Message } from '../parseMessage';
@@ -15,6 +15,15 @@ export interface Signal {
 
 /** A brand named within this many tokens of the start is read as the claimed sender. */
 const CLAIMED_BRAND_RANGE = 12;
+
+const PARTIAL_LINK_PATTERN = new RegExp(
+  [
+    String.raw`\b[a-z]{2,12}:\/\/|\b(?:javascript|data|intent):[a-z]|\bwww\.`,
+    String.raw`\b[\w-]{1,63}\. (?:com|co\.uk)\b`,
+    String.raw`\b[\w-]{1,63}(?: dot | \. |\.)(?:help|${[...HIGH_ABUSE_ENDINGS].join('|')})\b`,
+  ].join('|'),
+  'gi',
+);
 
 const SIGNAL_ID_BY_CATEGORY: Record<LinkCategory, ReasonId> = {
   official: 'officialLink',
@@ -82,6 +91,15 @@ function findDisguisedWords({ text, tokens }: Message): Signal[] {
   return spans.length > 0 ? [{ id: 'disguisedWords', spans }] : [];
 }
 
+/** Finds what a reader could retype as a link but findAddresses cannot parse: "acme dot top". */
+function findPartialLinks({ text, tokens }: Message): Signal[] {
+  const addresses = tokens.filter(({ value }) => value === '_link' || value === '_email');
+  const spans = [...text.matchAll(PARTIAL_LINK_PATTERN)]
+    .map(({ 0: match, index }) => ({ start: index, end: index + match.length }))
+    .filter((span) => !addresses.some(({ start, end }) => start < span.end && span.start < end));
+  return spans.length > 0 ? [{ id: 'partialLink', spans }] : [];
+}
+
 function findTextSignals(message: Message): Signal[] {
   return (Object.keys(TEXT_SIGNALS) as TextSignalId[])
     .map((id) => ({ id, spans: TEXT_SIGNALS[id](message) }))
@@ -94,6 +112,7 @@ export function findSignals(message: Message): Signal[] {
     ...findBrandMismatch(message),
     ...findSenderMismatch(message),
     ...findDisguisedWords(message),
+    ...findPartialLinks(message),
     ...findTextSignals(message),
   ];
 }

@@ -37,8 +37,13 @@ function isWithinSentence(first: Term | undefined, second: Term, maxGap: number)
 
 /** Like getTerms, but without those in advice such as "we will never ask you to move money". */
 export function getAffirmedTerms(message: Message, ...concepts: Concept[]): Term[] {
-  return pairWithPredecessor(getTerms(message, 'negation'), getTerms(message, ...concepts))
-    .filter(([negation, term]) => !isWithinSentence(negation, term, NEGATION_RANGE))
+  // A new clause ends a negation: "I won't be home so send the money".
+  const scopeStarts = getTerms(message, 'negation', 'clauseStart');
+  return pairWithPredecessor(scopeStarts, getTerms(message, ...concepts))
+    .filter(
+      ([scopeStart, term]) =>
+        scopeStart?.label !== 'negation' || !isWithinSentence(scopeStart, term, NEGATION_RANGE),
+    )
     .map(([, term]) => term);
 }
 

@@ -37,7 +37,10 @@ function findAdvanceFee(message: Message): Span[] {
 function findMoneyRequest(message: Message): Span[] {
   return [
     ...findSequences(message, ['pay'], ['money', 'bill', 'fee', 'crypto'], 4),
+    // People often leave out the currency: "lend me 200".
+    ...findSequences(message, ['pay'], ['number'], 1),
     ...(hasTerm(message, 'money', 'bill') ? findSequences(message, ['request'], ['pay'], 2) : []),
+    ...getTerms(message, 'bankAccount'),
     ...findCooccurrences(message, ['repay'], ['request', 'favour']),
   ];
 }
@@ -51,7 +54,29 @@ function findSafeAccountRequest(message: Message): Span[] {
 }
 
 function findChangedBankDetails(message: Message): Span[] {
-  return findCooccurrences(message, ['newPayee'], ['pay', 'bill']);
+  return findCooccurrences(message, ['newPayee'], ['pay', 'bill', 'bankAccount']);
+}
+
+function findUnseenPurchase(message: Message): Span[] {
+  return hasTerm(message, 'pay', 'fee', 'money', 'number')
+    ? findCooccurrences(message, ['listing'], ['unseenDeal', 'unreachable'])
+    : [];
+}
+
+function findRomanceRequest(message: Message): Span[] {
+  return hasTerm(message, 'pay', 'fee', 'money', 'untraceable')
+    ? findCooccurrences(message, ['endearment'], ['farawayPersona', 'investment', 'untraceable'])
+    : [];
+}
+
+function findCallbackRequest(message: Message): Span[] {
+  return hasTerm(message, 'transaction')
+    ? findCooccurrences(message, ['disown'], ['phoneNumber'])
+    : [];
+}
+
+function findFavourRequest(message: Message): Span[] {
+  return getTerms(message, 'favour');
 }
 
 function findCourierCollection(message: Message): Span[] {
@@ -149,7 +174,7 @@ function findPremiumNumber(message: Message): Span[] {
 }
 
 function findUnverifiedNumber(message: Message): Span[] {
-  return hasTerm(message, 'call') ? getTerms(message, 'phoneNumber') : [];
+  return getTerms(message, 'phoneNumber');
 }
 
 /** Copying an email keeps the text of its buttons and attachments but not their targets. */
@@ -167,6 +192,10 @@ export const TEXT_SIGNALS: Record<TextSignalId, (message: Message) => Span[]> = 
   moneyRequest: findMoneyRequest,
   safeAccount: findSafeAccountRequest,
   changedBankDetails: findChangedBankDetails,
+  unseenPurchase: findUnseenPurchase,
+  romanceRequest: findRomanceRequest,
+  callbackRequest: findCallbackRequest,
+  favourRequest: findFavourRequest,
   courierCollection: findCourierCollection,
   remoteAccess: findRemoteAccessRequest,
   giftCards: findGiftCardRequest,

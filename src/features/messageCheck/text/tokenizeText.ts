@@ -11,7 +11,8 @@ const AMOUNT = String.raw`\d[\d,]{0,14}(?:\.\d\d?)?`;
 const TOKEN_PATTERN = new RegExp(
   [
     String.raw`(?<amount>(?:[£$€₹]|(?:gbp|usd|eur|rs|inr)\.?) ?${AMOUNT}[km]?|` +
-      String.raw`${AMOUNT} ?(?:[£$€]|\(?(?:gbp|usdt?|eur|euros?|pounds?|dollars?|quid|k|p)\b))`,
+      String.raw`${AMOUNT} ?(?:[£$€]|\(?(?:gbp|usdt?|eur|euros?|pounds?|dollars?|quid|k|p)\b)|` +
+      String.raw`\d{1,3}(?:,\d{3}){1,4}\b)`,
     String.raw`(?<phone>(?:\+\d|0)(?:[ -]?\d){9,12})`,
     String.raw`(?<percent>\d{1,4}(?:\.\d\d?)? ?%)`,
     String.raw`(?<time>\d\d?(?:(?:[:.]\d\d)? ?[ap]m\b|:\d\d))`,
