@@ -11,7 +11,7 @@ test('exporting the bank letter of a transfer produces a PDF and reminders befor
   await app.press('Fill in the blanks');
   await app.fill('Your full name', 'Margaret Hughes');
   await app.fill('Your address', '14 Orchard Close\nLudlow');
-  await app.fill('Account or card the money left', 'Ending 4471');
+  await app.fill('Account or card the money came from', 'Ending 4471');
   await app.fill('What happened', 'A caller said he was from my bank.');
   await app.fill('Who was paid', 'J Carter');
   await app.press('Save');
