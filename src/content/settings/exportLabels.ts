@@ -16,6 +16,7 @@ export const EXPORT_LABELS: Record<string, string> = {
   sessions: 'Signed-in phones',
   freeCheckDates: 'Free breach checks used',
 
+  breachName: 'Breach',
   choice: 'Answer',
   dataClasses: 'Data taken',
   displayName: 'Name',
@@ -24,8 +25,22 @@ export const EXPORT_LABELS: Record<string, string> = {
   generatedBody: 'Text',
   incidentId: 'Guide opened',
   input: 'What you checked',
+  isWithinLimit: 'Has a place',
   managed: 'Kept for someone else',
   pushPlatform: 'Notifications go to',
   seatCount: 'Places',
   seats: 'People',
+};
+
+/** Wording for the stored values that do not read as English. */
+export const EXPORT_VALUE_LABELS: Record<string, string> = {
+  appStore: 'App Store',
+  googlePlay: 'Google Play',
+  northernIreland: 'Northern Ireland',
+  ok: 'Looks OK',
+  paypal: 'PayPal',
+  risk: 'Warning signs',
+  system: 'Same as your phone',
+  uk: 'UK',
+  unknown: 'Can’t tell',
 };

@@ -30,10 +30,17 @@ function selectServerData({ overview, household, ...accountData }: AccountExport
   return {
     account: { ...user, accountNumber: user.id },
     sessions: accountData.sessions,
-    plan: subscription,
-    household: household?.members.map(({ displayName, role, isAdult, isSharingScore }) => ({
+    plan: subscription && {
+      ...subscription,
+      seats: subscription.seats.map(({ displayName, role, joinedAt, isWithinLimit }) => ({
+        displayName,
+        role,
+        joinedAt,
+        isWithinLimit,
+      })),
+    },
+    household: household?.members.map(({ displayName, isAdult, isSharingScore }) => ({
       displayName,
-      role,
       isAdult,
       isSharingScore,
     })),
@@ -42,7 +49,7 @@ function selectServerData({ overview, household, ...accountData }: AccountExport
       createdAt,
       expiresAt,
     })),
-    profiles,
+    profiles: profiles.map(({ displayName, ...details }) => ({ displayName, ...details })),
     watch,
     alerts,
     deletedAlerts: accountData.deletedAlerts,
@@ -63,6 +70,9 @@ function indexNames(database: LocalDatabase, overview: Schemas['Overview'] | und
   }
   for (const { id, address } of registrations.flatMap(({ emails }) => emails)) {
     namesById.set(id, address);
+  }
+  for (const { name, title } of overview?.breaches ?? []) {
+    namesById.set(name, title);
   }
   for (const { id, name } of database.getAll(trustedContactCollection)) {
     namesById.set(id, name);

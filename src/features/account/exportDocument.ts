@@ -1,7 +1,7 @@
 import { GUIDES } from '../../content/checkup/guides/guides';
 import { KIT_STEPS } from '../../content/checkup/identityKit';
 import { QUESTIONS } from '../../content/checkup/questions';
-import { EXPORT_LABELS } from '../../content/settings/exportLabels';
+import { EXPORT_LABELS, EXPORT_VALUE_LABELS } from '../../content/settings/exportLabels';
 import { formatLongDate, formatTimestamp, isCalendarDate } from '../../format/calendarDate';
 import { buildPrintDocument, escapeHtml } from '../../format/html';
 import { i18n } from '../../locales/i18n';
@@ -34,6 +34,14 @@ const CONTENT_TITLES: Record<string, ReadonlyMap<string, string>> = {
   stepId: new Map(Object.entries(KIT_STEPS).map(([id, { title }]) => [id, title])),
 };
 
+const EXPORT_STYLES = `
+  main { max-width: 48em; margin: auto; padding: 12pt; }
+  th { width: 42%; }
+  ol { margin: 0; padding-left: 18pt; }
+  .group th { border: 0; }
+  .group + tr > td { padding: 0 0 0 12pt; }
+`;
+
 /** Turns an identifier into words: "lastOpenedAt" gives "Last opened at". */
 function formatIdentifier(identifier: string): string {
   const words = identifier.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase();
@@ -56,8 +64,11 @@ function formatScalar(property: string, value: unknown, names: Names): string {
   if (REFERENCE_PROPERTY.test(property)) {
     return names.get(text) ?? '';
   }
+  if (property === 'breachName') {
+    return names.get(text) ?? text;
+  }
   if (IDENTIFIER_PROPERTIES.has(property)) {
-    return formatIdentifier(text);
+    return EXPORT_VALUE_LABELS[text] ?? formatIdentifier(text);
   }
   if (isCalendarDate(text)) {
     return formatLongDate(text);
@@ -79,6 +90,13 @@ function renderProperties(record: object, names: Names) {
     .filter(({ content }) => content !== '');
 }
 
+/** A nested table or list takes the full width, since a phone has no room for two label columns. */
+function renderRow({ label, content }: { label: string; content: string }): string {
+  return content.startsWith('<')
+    ? `<tr class="group"><th colspan="2">${label}</th></tr><tr><td colspan="2">${content}</td></tr>`
+    : `<tr><th>${label}</th><td>${content}</td></tr>`;
+}
+
 /** Returns an empty string if `value` has nothing to show. */
 function renderValue(property: string, value: unknown, names: Names): string {
   if (value === null || value === undefined) {
@@ -91,9 +109,7 @@ function renderValue(property: string, value: unknown, names: Names): string {
       : items.join('');
   }
   if (typeof value === 'object') {
-    const rows = renderProperties(value, names).map(
-      ({ label, content }) => `<tr><th>${label}</th><td>${content}</td></tr>`,
-    );
+    const rows = renderProperties(value, names).map(renderRow);
     return rows.length > 0 ? `<table>${rows.join('')}</table>` : '';
   }
   return escapeHtml(formatScalar(property, value, names));
@@ -109,7 +125,7 @@ function renderSections(sections: object, names: Names): string {
 export function buildExportDocument({ phone, server, namesById }: ExportData, now: Date): string {
   return buildPrintDocument(
     t('title'),
-    `<main style="max-width: 48em; margin: auto; padding: 12pt"><h1>${t('title')}</h1>` +
+    `<style>${EXPORT_STYLES}</style><main><h1>${t('title')}</h1>` +
       `<p class="note">${t('note', { date: formatTimestamp(now.toISOString()) })}</p>` +
       `<h2>${t('phone')}</h2>${renderSections(phone, namesById)}` +
       `<h2>${t('server')}</h2>` +

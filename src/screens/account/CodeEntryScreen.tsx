@@ -108,9 +108,11 @@ export function CodeEntryScreen({
       />
       {!problem && <ErrorBanner error={verification.error} onRetry={() => submitCode(code)} />}
       <ErrorBanner error={resend.error} />
-      <Text variant="secondary" align="center">
-        {t(isResendOffered ? 'code.missing' : 'code.missingSoon')}
-      </Text>
+      {!problem && (
+        <Text variant="secondary" align="center">
+          {t(isResendOffered ? 'code.missing' : 'code.missingSoon')}
+        </Text>
+      )}
       {isResendOffered && (
         <Button
           label={t('code.resend')}

@@ -10,6 +10,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TextLink } from '../../components/TextLink';
+import { useViewport, ViewportContext } from '../../components/useScrollIntoView';
 import { useUpdatePreferences } from '../../features/preferences/preferences';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { spacing } from '../../theme/tokens';
@@ -24,6 +25,7 @@ export function WelcomeScreen() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
+  const { viewport, scrollViewRef, scrollViewProps } = useViewport();
   const updatePreferences = useUpdatePreferences();
 
   function openTab(screen: 'Home' | 'ScamHelp'): void {
@@ -36,6 +38,8 @@ export function WelcomeScreen() {
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
       <ScrollView
+        {...scrollViewProps}
+        ref={scrollViewRef}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -57,7 +61,9 @@ export function WelcomeScreen() {
             </Text>
             <Text color="textSecondary">{t('welcome.subtitle')}</Text>
           </Stack>
-          <SignInForm />
+          <ViewportContext value={viewport}>
+            <SignInForm />
+          </ViewportContext>
           <RowGroup>
             <Row
               icon="help-buoy-outline"

@@ -23,7 +23,7 @@ import { getPeriodEndKind, type Subscription } from '../../features/plan/subscri
 import { OWN_PROFILE_ID } from '../../features/profiles/localProfile';
 import { useProfile } from '../../features/profiles/useProfiles';
 import { useIsSignedIn } from '../../features/session/hooks';
-import { formatTimestampDate } from '../../format/calendarDate';
+import { formatShortDate, toCalendarDate } from '../../format/calendarDate';
 import { OverviewPlaceholder, SavedCopyNotice } from '../breaches/OverviewStates';
 import { ErrorBanner, LoadError, useShowError } from '../shared/errorViews';
 import { HouseholdIntro } from './HouseholdIntro';
@@ -124,7 +124,7 @@ function SeatSummary({ subscription }: { subscription: Subscription }) {
   const { tier, seats, seatCount, periodEnd, status } = subscription;
   const usedCount = Math.min(seats.length, seatCount);
   const places = t('places', { usedCount, seatCount });
-  const date = formatTimestampDate(periodEnd);
+  const date = formatShortDate(toCalendarDate(new Date(periodEnd)));
   return (
     <HeroCard>
       <Stack gap="xs">

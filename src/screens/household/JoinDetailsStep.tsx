@@ -39,7 +39,17 @@ export function JoinDetailsStep({ invite, onBack, onJoined }: JoinDetailsStepPro
   const submit = handleSubmit((values) => joining.mutate(values, { onSuccess: onJoined }));
 
   return (
-    <StepScreen title={t('title')} onBack={onBack}>
+    <StepScreen
+      title={t('title')}
+      onBack={onBack}
+      footer={
+        <Button
+          label={t(isReconnect ? 'reconnect' : 'confirm')}
+          isLoading={joining.isPending}
+          onPress={submit}
+        />
+      }
+    >
       <HeroCard>
         <Stack direction="row" gap="md">
           <Avatar name={name} size={48} />
@@ -77,11 +87,6 @@ export function JoinDetailsStep({ invite, onBack, onJoined }: JoinDetailsStepPro
         </>
       )}
       <HouseholdErrorBanner error={joining.error} onRetry={submit} />
-      <Button
-        label={t(isReconnect ? 'reconnect' : 'confirm')}
-        isLoading={joining.isPending}
-        onPress={submit}
-      />
     </StepScreen>
   );
 }

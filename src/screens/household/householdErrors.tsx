@@ -38,7 +38,12 @@ export function HouseholdErrorBanner({ error, onRetry }: { error: unknown; onRet
   const { t } = useTranslation('household', { keyPrefix: 'problems' });
   const problem = getHouseholdProblem(error);
   return problem ? (
-    <Banner tone="danger" title={t(`${problem}.title`)} message={t(`${problem}.message`)} />
+    <Banner
+      scrollsIntoView
+      tone="danger"
+      title={t(`${problem}.title`)}
+      message={t(`${problem}.message`)}
+    />
   ) : (
     <ErrorBanner error={error} onRetry={onRetry} />
   );

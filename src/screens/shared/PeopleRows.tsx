@@ -31,7 +31,7 @@ export function PeopleRows() {
           subtitle={
             isShared
               ? t('places', {
-                  usedCount: subscription.seats.length,
+                  usedCount: Math.min(subscription.seats.length, subscription.seatCount),
                   seatCount: subscription.seatCount,
                 })
               : t('householdEmpty')

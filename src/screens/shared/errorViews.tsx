@@ -37,11 +37,18 @@ export function ErrorBanner({ error, onRetry }: ErrorViewProps) {
   const { title, message, isOffline, isSessionEnded } = describeError(error);
   if (isSessionEnded) {
     return isSignedIn ? null : (
-      <Banner tone="warning" title={title} message={message} action={signInAction} />
+      <Banner
+        scrollsIntoView
+        tone="warning"
+        title={title}
+        message={message}
+        action={signInAction}
+      />
     );
   }
   return (
     <Banner
+      scrollsIntoView
       tone="danger"
       icon={isOffline ? 'cloud-offline-outline' : undefined}
       title={title}
