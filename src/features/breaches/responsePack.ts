@@ -18,6 +18,11 @@ export const responsePackCollection = defineCollection({
     /** Present once the user has edited the access request. */
     letterText: z.optional(z.string()),
   }),
+  mergeConflict: (newer, older) => ({
+    ...newer,
+    doneAdviceIds: [...new Set([...newer.doneAdviceIds, ...older.doneAdviceIds])],
+    letterText: newer.letterText ?? older.letterText,
+  }),
 });
 
 function createResponsePack(alert: AlertDetail) {
