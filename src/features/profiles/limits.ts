@@ -1,7 +1,7 @@
 import type { Schemas } from '../../api/types';
 import { getEmails, isOwnProfile, type Profile } from './profiles';
 
-export const FREE_PROFILE_LIMIT = 6;
+const FREE_PROFILE_LIMIT = 6;
 export const EMAIL_LIMIT = 3;
 
 export interface ProfileAllowance {

@@ -12,6 +12,7 @@ import { Touchable } from '../../components/Touchable';
 import { getHeadlineAdvice } from '../../features/breaches/advice';
 import { isHandled, type AlertDetail } from '../../features/breaches/alerts';
 import { spacing } from '../../theme/tokens';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { DataClassPills } from './DataClassPills';
 
 const MAX_LISTED_DATA_CLASSES = 3;
@@ -31,6 +32,7 @@ interface AlertRowProps {
 
 export function AlertRow({ alert, subtitle }: AlertRowProps) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { breach } = alert;
   return (
     <Touchable
@@ -39,7 +41,7 @@ export function AlertRow({ alert, subtitle }: AlertRowProps) {
     >
       <Stack direction="row">
         <RowContent
-          leading={<Avatar name={breach.title} />}
+          leading={!isLargeText && <Avatar name={breach.title} />}
           title={breach.title}
           titleBadge={alert.state !== 'seen' && <AlertStatePill state={alert.state} />}
           subtitle={subtitle}

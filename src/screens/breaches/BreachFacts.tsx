@@ -12,17 +12,19 @@ import { getBreachOrigin } from '../../features/breaches/advice';
 import { isHandled, type AlertDetail } from '../../features/breaches/alerts';
 import { formatAccountCount } from '../../features/breaches/formatAccountCount';
 import { formatShortDate, toCalendarDate } from '../../format/calendarDate';
+import { useIsLargeText } from '../../theme/useIsLargeText';
 import { AlertStatePill } from './AlertRow';
 import { DataClassPills } from './DataClassPills';
 
 export function BreachSummary({ alert }: { alert: AlertDetail }) {
   const { t } = useTranslation('breaches', { keyPrefix: 'alert' });
+  const isLargeText = useIsLargeText();
   const { breach } = alert;
   const addedDate = toCalendarDate(new Date(breach.addedDate));
   return (
     <Card>
       <Stack direction="row">
-        <Avatar name={breach.title} size={44} />
+        {!isLargeText && <Avatar name={breach.title} size={44} />}
         <Stack direction="row" gap="xs" justify="space-between" wrap fill>
           <Stack gap="none" style={styles.heading}>
             <Text role="heading" variant="headline">
