@@ -11,7 +11,6 @@ import { VerdictPanel } from '../../components/VerdictPanel';
 import { findEmail, includesCheck } from '../../features/breaches/alerts';
 import { useCheckEmail } from '../../features/breaches/hooks';
 import { useOverview } from '../../features/overview/useOverview';
-import { useRequireSignIn } from '../../features/session/useRequireSignIn';
 import { formatLongDate, toCalendarDate } from '../../format/calendarDate';
 import { useNow } from '../../platform/useNow';
 import type { ScreenProps } from '../../routes/navigators';
@@ -26,7 +25,6 @@ export function BreachResultsScreen({ route }: ScreenProps<'BreachResults'>) {
   const email = findEmail(overview.data, emailId);
   const check = useCheckEmail();
   const { mutate: runCheck } = check;
-  const requireSignIn = useRequireSignIn();
 
   useEffect(() => {
     if (runsCheck) {
@@ -34,15 +32,9 @@ export function BreachResultsScreen({ route }: ScreenProps<'BreachResults'>) {
     }
   }, [emailId, runCheck, runsCheck]);
 
-  async function retryCheck(): Promise<void> {
-    if (await requireSignIn()) {
-      runCheck(emailId);
-    }
-  }
-
   // `freeCheckUsed` means that an earlier request succeeded, perhaps one whose reply was lost.
   if (check.isError && getProblemCode(check.error) !== 'freeCheckUsed') {
-    return <CheckFailure error={check.error} onRetry={retryCheck} />;
+    return <CheckFailure error={check.error} onRetry={() => runCheck(emailId)} />;
   }
   const isAwaitingResults = check.isError && overview.isFetching;
   if ((runsCheck && check.isIdle) || check.isPending || isAwaitingResults) {

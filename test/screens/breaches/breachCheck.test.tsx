@@ -75,12 +75,12 @@ test('offline, a check says so and offers a retry', async () => {
   expect(app.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
 
-test('retrying a check whose session has ended asks for sign-in', async () => {
+test('a check whose session has ended asks for sign-in', async () => {
   const { app, account } = await launchAtPanel('ended@example.com');
   await revokeSession(account);
   await app.press('Check for breaches');
 
-  await app.press('Try again');
+  await app.press('Sign in');
 
   expect(await app.findByRole('button', { name: 'Email me a code' })).toBeOnTheScreen();
 });
