@@ -30,10 +30,15 @@ export function useLoadOverview(): (userId: string) => Promise<void> {
 
 export function useRefreshOverview(): () => Promise<void> {
   const queryClient = useQueryClient();
-  return useCallback(
-    () => queryClient.invalidateQueries({ queryKey: [overviewQuery.name] }),
-    [queryClient],
-  );
+  return useCallback(async () => {
+    const queryKey = [overviewQuery.name];
+    // Invalidation restarts a refetch, but joins a first fetch, whose reply may predate the change.
+    await queryClient.cancelQueries({
+      queryKey,
+      predicate: ({ state }) => state.data === undefined,
+    });
+    await queryClient.invalidateQueries({ queryKey });
+  }, [queryClient]);
 }
 
 /** A mutation that stays pending until the overview shows its effect. */
