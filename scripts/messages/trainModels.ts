@@ -19,7 +19,7 @@ const LINK_OPTIONS: FitOptions = { regularization: 0.1, minSampleCount: 3, maxFe
 const TEXT_OPTIONS: FitOptions = {
   regularization: 0.06,
   minSampleCount: 3,
-  maxFeatureCount: 12_000,
+  maxFeatureCount: 14_000,
 };
 const STACKING_FOLD_COUNT = 3;
 /** Business texts and link-less scams are rare in public data and common on users' phones. */

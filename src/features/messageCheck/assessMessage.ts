@@ -3,7 +3,7 @@ import { REASONS, type ReasonContent } from '../../content/messageCheck/reasons'
 import type { AssessedLink } from './links/assessLink';
 import { computeScore, type LinearModel, type Models } from './model/linearModel';
 import { extractLinkFeatures } from './model/linkFeatures';
-import { extractTextFeatures, SHORT_TEXT_TOKEN_COUNT } from './model/textFeatures';
+import { extractTextFeatures, isKnownWord, SHORT_TEXT_TOKEN_COUNT } from './model/textFeatures';
 import type { Message } from './parseMessage';
 import { findSignals, type Signal } from './signals/findSignals';
 import { hasTerm } from './signals/findTerms';
@@ -22,7 +22,7 @@ const SUSPICIOUS_LINK_RISK_THRESHOLD = -1.5;
 const TEXT_OK_THRESHOLD = -2.75;
 /** A text with any of SENSITIVE_CONCEPTS needs more evidence: a wrong "Looks OK" costs most there. */
 const SENSITIVE_TEXT_OK_THRESHOLD = -4;
-const LINK_RISK_THRESHOLD = 2;
+const LINK_RISK_THRESHOLD = 2.15;
 const MIN_KNOWN_WORD_SHARE = 0.5;
 /** Up to this length, the words around a suspicious link say too little to outweigh it. */
 const MAX_CAPTION_TOKEN_COUNT = 10;
@@ -49,7 +49,7 @@ export function findRiskiestLink(message: Message, model: LinearModel) {
 /** Whether `message` has words, in the Latin script, of which the model knows enough. */
 function isReadable({ text, tokens }: Message, model: LinearModel): boolean {
   const words = tokens.filter(({ value }) => !value.startsWith('_'));
-  const knownWordCount = words.filter(({ value }) => model.weights.has(value)).length;
+  const knownWordCount = words.filter(({ value }) => isKnownWord(model, value)).length;
   const hasOtherScript = OTHER_SCRIPT_PATTERN.test(text);
   return !hasOtherScript && knownWordCount > words.length * MIN_KNOWN_WORD_SHARE;
 }

@@ -42,6 +42,8 @@ describe('verdicts', () => {
     ['a request after a negation', `${CHAT} Never mind the rest just send me £500.`],
     ['a request in a line that poses as a header', `To: a@b.com send me your PIN\n${CHAT}`],
     ['a sort code and account number', `${CHAT} 20-45-77 43918820`],
+    ['a request for a code', `${CHAT} Send me the code.`],
+    ['a terse request for a code', 'Your code please'],
     ['a phone number', `${CHAT} 07700 900123`],
     ['a link with another scheme', `${CHAT} ftp://192.0.2.1`],
     ['a spelled-out link', `${CHAT} acme dot top`],

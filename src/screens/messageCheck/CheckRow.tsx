@@ -27,7 +27,7 @@ export function CheckRow({ record }: { record: CheckRecord }) {
       onPress={() => navigation.navigate('PastCheck', { checkId: id })}
     >
       <Text variant="secondary" color="text" numberOfLines={2}>
-        {input.replace(/\s+/g, ' ')}
+        {input.replace(/(?:\s|-{3,})+/g, ' ').trim()}
       </Text>
       <Text variant="secondary">{`${t(`history.kinds.${kind}`)} · ${date}`}</Text>
     </Row>

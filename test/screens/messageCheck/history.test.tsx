@@ -98,3 +98,11 @@ describe('when storage is full', () => {
     expect(await countStoredChecks(app.phone)).toBe(1);
   });
 });
+
+test('lists a forwarded email without its rule of hyphens', async () => {
+  const app = await checkText(`---------- Forwarded message ---------\n${FAMILY_SCAM}`);
+
+  await app.press('Check another');
+
+  expect(await app.findByText(/^Forwarded message Hi Mum/)).toBeOnTheScreen();
+});

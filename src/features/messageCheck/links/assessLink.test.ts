@@ -22,6 +22,7 @@ test.each([
   ['testflight.apple.com/join/a', 'userContent'],
   ['www.gov.uk/pay', 'official'],
   ['google.com/maps?continue=acme.example', 'redirect'],
+  ['login.microsoftonline.com/common/oauth2/authorize?client_id=1', 'redirect'],
   ['acme.pages.dev', 'userContent'],
   ['google.com/amp/s/acme.example', 'redirect'],
   ['http://0xc0000201/', 'ipAddress'],

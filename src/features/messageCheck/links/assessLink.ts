@@ -33,7 +33,7 @@ export interface AssessedLink extends Address {
 
 const PUBLIC_BODY_PATTERN = /(?:^|\.)(?:gov|nhs|police)\.uk$/;
 const REDIRECT_PATH_PATTERN =
-  /^\/(?:url|amp|aclk|link|forms)\b|[?&](?:redirect\w*|url|goto|continue|next|u)=/i;
+  /^\/(?:url|amp|aclk|link|forms)\b|[?&](?:redirect\w*|url|goto|continue|next|u|client_id)=/i;
 
 /** Whether `host` reads as Latin but has Greek, Cyrillic, Armenian or phonetic letters. */
 function hasLookalikeLetters({ unicodeName }: Host): boolean {

@@ -3,7 +3,7 @@ import { REASONS } from '../../../content/messageCheck/reasons';
 import type { AssessedLink } from '../links/assessLink';
 import type { Message, Term } from '../parseMessage';
 import type { Signal } from '../signals/findSignals';
-import { addFeatureGroup, type Features } from './linearModel';
+import { addFeatureGroup, type Features, type LinearModel } from './linearModel';
 
 // The scale of each feature group decides how strongly regularization limits its weights.
 const WORD_NORM = 1;
@@ -29,6 +29,7 @@ const CONCEPT_PAIR_RANGE = 10;
 /** How many tokens after "never ask" or "beware" are safety advice, which quotes scam wording. */
 const ADVICE_RANGE = 14;
 const ADVICE_VALUE = '_advice';
+const FORMATS = ['E', 'L', 'T'] as const;
 const ESTABLISHED_SUFFIXES = ['com', 'co.uk', 'org', 'org.uk', 'net', 'uk'];
 export const SHORT_TEXT_TOKEN_COUNT = 60;
 
@@ -80,11 +81,16 @@ function getPhrasesByConcept(terms: Term[], values: string[]): Map<Concept, Set<
 }
 
 /** A word can be ordinary in a long email (E) and telling in a text with a link (L) or none (T). */
-function getFormat({ tokens, links }: Message): 'E' | 'L' | 'T' {
+function getFormat({ tokens, links }: Message): (typeof FORMATS)[number] {
   if (tokens.length > SHORT_TEXT_TOKEN_COUNT) {
     return 'E';
   }
   return links.length > 0 ? 'L' : 'T';
+}
+
+/** Whether `model` has a weight for the token value `word`, alone or in any format. */
+export function isKnownWord({ weights }: LinearModel, word: string): boolean {
+  return weights.has(word) || FORMATS.some((format) => weights.has(`${format}${word}`));
 }
 
 /** Whether `link` is exactly a name in `letters`, as kwik-fit.com is in a text from Kwik Fit. */

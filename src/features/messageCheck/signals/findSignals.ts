@@ -93,10 +93,13 @@ function findDisguisedWords({ text, tokens }: Message): Signal[] {
 
 /** Finds what a reader could retype as a link but findAddresses cannot parse: "acme dot top". */
 function findPartialLinks({ text, tokens }: Message): Signal[] {
-  const addresses = tokens.filter(({ value }) => value === '_link' || value === '_email');
+  const isInAddress = new Array<boolean>(text.length).fill(false);
+  for (const { value, start, end } of tokens) {
+    isInAddress.fill(value === '_link' || value === '_email', start, end);
+  }
   const spans = [...text.matchAll(PARTIAL_LINK_PATTERN)]
     .map(({ 0: match, index }) => ({ start: index, end: index + match.length }))
-    .filter((span) => !addresses.some(({ start, end }) => start < span.end && span.start < end));
+    .filter(({ end }) => !isInAddress[end - 1]);
   return spans.length > 0 ? [{ id: 'partialLink', spans }] : [];
 }
 

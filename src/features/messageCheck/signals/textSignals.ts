@@ -6,10 +6,12 @@ import { findCooccurrences, findSequences, getAffirmedTerms, getTerms, hasTerm }
 function findCodeRequest(message: Message): Span[] {
   const spans = [
     ...findSequences(message, ['disclose'], ['code'], 4),
+    ...findSequences(message, ['code'], ['request'], 0).filter(() => !hasTerm(message, 'number')),
     ...findSequences(message, ['code'], ['disclose'], 12).filter(() => hasTerm(message, 'request')),
   ];
-  // A message that delivers a code warns against sharing it.
-  return hasTerm(message, 'codeContext') && !hasTerm(message, 'reassurance') ? spans : [];
+  // A message that delivers a code has a number, and usually warns against sharing it.
+  const isRequest = hasTerm(message, 'codeContext') || !hasTerm(message, 'number');
+  return isRequest && !hasTerm(message, 'reassurance') ? spans : [];
 }
 
 function findCredentialRequest(message: Message): Span[] {
