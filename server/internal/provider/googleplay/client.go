@@ -2,6 +2,7 @@
 package googleplay
 
 import (
+	"bytes"
 	"context"
 	"crypto/subtle"
 	"encoding/json"
@@ -128,6 +129,10 @@ func (c *Client) GetPurchase(ctx context.Context, reference store.Reference) (st
 	statusCode, body, err := c.sendRequest(ctx, http.MethodGet, "/subscriptionsv2/tokens/"+url.PathEscape(reference.ID), "")
 	if err != nil {
 		return store.Purchase{}, fmt.Errorf("get Google Play subscription: %w", err)
+	}
+	// An error page comes from a proxy or a wrong base URL, and says nothing about the purchase.
+	if bytes.HasPrefix(bytes.TrimSpace(body), []byte("<")) {
+		return store.Purchase{}, fmt.Errorf("get Google Play subscription: HTTP status %d with an HTML body", statusCode)
 	}
 	switch statusCode {
 	case http.StatusOK:

@@ -189,6 +189,7 @@ func TestGetPurchaseDoesNotReportStoreFailureAsInvalidPurchase(t *testing.T) {
 		"forbidden":     newFixture(t, http.StatusForbidden, "{}"),
 		"rate limit":    newFixture(t, http.StatusTooManyRequests, "{}"),
 		"HTML body":     newFixture(t, http.StatusOK, "<html>"),
+		"HTML 404":      newFixture(t, http.StatusNotFound, "<html>"),
 		"unknown state": newFixture(t, http.StatusOK, formatSubscription("UNSPECIFIED")),
 		"no line items": newFixture(t, http.StatusOK, `{"subscriptionState":"SUBSCRIPTION_STATE_ACTIVE"}`),
 	} {
@@ -204,6 +205,19 @@ func TestGetPurchaseDoesNotReportStoreFailureAsInvalidPurchase(t *testing.T) {
 func TestConnectionErrorOmitsPurchaseToken(t *testing.T) {
 	f := newFixture(t, http.StatusOK, "{}")
 	f.api.Config.Handler = http.HandlerFunc(func(http.ResponseWriter, *http.Request) { panic(http.ErrAbortHandler) })
+
+	_, err := f.client.GetPurchase(t.Context(), reference)
+
+	require.Error(t, err)
+	assert.NotContains(t, err.Error(), token)
+}
+
+func TestMalformedRedirectErrorOmitsPurchaseToken(t *testing.T) {
+	f := newFixture(t, http.StatusOK, "{}")
+	f.api.Config.Handler = http.HandlerFunc(func(writer http.ResponseWriter, _ *http.Request) {
+		writer.Header().Set("Location", "/%zz/"+token)
+		writer.WriteHeader(http.StatusFound)
+	})
 
 	_, err := f.client.GetPurchase(t.Context(), reference)
 

@@ -14,6 +14,7 @@ import (
 
 	"hearthwatch/server/internal/breach"
 	"hearthwatch/server/internal/model"
+	"hearthwatch/server/internal/provider/httperror"
 )
 
 const (
@@ -76,13 +77,13 @@ func (c *Client) ListBreaches(ctx context.Context) ([]model.Breach, error) {
 func (c *Client) getBreaches(ctx context.Context, path string) ([]model.Breach, error) {
 	request, err := http.NewRequestWithContext(ctx, http.MethodGet, strings.TrimSuffix(c.config.URL, "/")+path, nil)
 	if err != nil {
-		return nil, removeURL(err)
+		return nil, httperror.Redact(err)
 	}
 	request.Header.Set("User-Agent", userAgent)
 	request.Header.Set("hibp-api-key", c.config.Key)
 	response, err := c.http.Do(request)
 	if err != nil {
-		return nil, removeURL(err)
+		return nil, httperror.Redact(err)
 	}
 	defer response.Body.Close()
 	body, err := io.ReadAll(io.LimitReader(response.Body, maxBodyBytes))
@@ -101,14 +102,6 @@ func (c *Client) getBreaches(ctx context.Context, path string) ([]model.Breach, 
 	default:
 		return nil, fmt.Errorf("HTTP status %d", response.StatusCode)
 	}
-}
-
-// removeURL unwraps a *url.Error, whose text holds the address that was looked up.
-func removeURL(err error) error {
-	if urlError, ok := errors.AsType[*url.Error](err); ok {
-		return urlError.Err
-	}
-	return err
 }
 
 func parseRetryAfter(header string) time.Duration {

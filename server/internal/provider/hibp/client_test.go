@@ -126,6 +126,18 @@ func TestTimeoutErrorDoesNotQuoteTheAddress(t *testing.T) {
 	require.NotContains(t, err.Error(), "private")
 }
 
+func TestMalformedRedirectErrorDoesNotQuoteTheAddress(t *testing.T) {
+	client := newClient(t, func(writer http.ResponseWriter, request *http.Request) {
+		writer.Header().Set("Location", "/%zz"+request.URL.Path)
+		writer.WriteHeader(http.StatusFound)
+	})
+
+	_, err := client.Lookup(t.Context(), "private@example.com")
+
+	require.Error(t, err)
+	require.NotContains(t, err.Error(), "private")
+}
+
 func FuzzParseBreaches(f *testing.F) {
 	f.Add([]byte(acmeJSON))
 	f.Add([]byte(`[null]`))

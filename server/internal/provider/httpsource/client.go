@@ -11,13 +11,14 @@ import (
 	"io"
 	"maps"
 	"net/http"
-	"net/url"
 	"strconv"
 	"sync"
 	"time"
 
 	"golang.org/x/sync/singleflight"
 	"golang.org/x/time/rate"
+
+	"hearthwatch/server/internal/provider/httperror"
 )
 
 const (
@@ -130,14 +131,14 @@ func (c *Client) sendRequest(ctx context.Context, requestURL string) (Response, 
 	}
 	request, err := http.NewRequestWithContext(ctx, http.MethodGet, requestURL, nil)
 	if err != nil {
-		return Response{}, fmt.Errorf("build request: %w", removeURL(err))
+		return Response{}, fmt.Errorf("build request: %w", httperror.Redact(err))
 	}
 	maps.Copy(request.Header, c.options.Header)
 	request.Header.Set("User-Agent", userAgent)
 
 	response, err := c.options.HTTPClient.Do(request)
 	if err != nil {
-		return Response{}, fmt.Errorf("send request: %w", removeURL(err))
+		return Response{}, fmt.Errorf("send request: %w", httperror.Redact(err))
 	}
 	defer func() { _ = response.Body.Close() }()
 	if response.StatusCode == http.StatusTooManyRequests {
@@ -205,11 +206,4 @@ func (c *Client) writeCache(key string, value any) {
 	if len(c.cache) < maxCacheEntryCount {
 		c.cache[key] = cacheEntry{value: value, expiresAt: now.Add(c.options.CacheTTL)}
 	}
-}
-
-func removeURL(err error) error {
-	if urlError, isURLError := errors.AsType[*url.Error](err); isURLError {
-		return urlError.Err
-	}
-	return err
 }

@@ -167,3 +167,15 @@ func TestErrorOmitsTheURL(t *testing.T) {
 	require.Error(t, err)
 	assert.NotContains(t, err.Error(), "private-query")
 }
+
+func TestErrorOmitsAMalformedRedirectTarget(t *testing.T) {
+	f := newFixture(t, func(w http.ResponseWriter, _ *http.Request) {
+		w.Header().Set("Location", "/%zz/private.example")
+		w.WriteHeader(http.StatusFound)
+	})
+
+	_, err := f.fetch(t.Context(), "/")
+
+	require.Error(t, err)
+	assert.NotContains(t, err.Error(), "private.example")
+}

@@ -1,10 +1,10 @@
 package store
 
 import (
-	"errors"
 	"io"
 	"net/http"
-	"net/url"
+
+	"hearthwatch/server/internal/provider/httperror"
 )
 
 const maxResponseBytes = 1 << 20
@@ -14,10 +14,7 @@ const maxResponseBytes = 1 << 20
 func SendRequest(client *http.Client, request *http.Request) (int, []byte, error) {
 	response, err := client.Do(request)
 	if err != nil {
-		if urlErr, ok := errors.AsType[*url.Error](err); ok {
-			return 0, nil, urlErr.Err
-		}
-		return 0, nil, err
+		return 0, nil, httperror.Redact(err)
 	}
 	defer func() { _ = response.Body.Close() }()
 	body, err := io.ReadAll(io.LimitReader(response.Body, maxResponseBytes))
