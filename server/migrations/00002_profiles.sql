@@ -26,6 +26,7 @@ CREATE TABLE watched_emails (
     verification_sent_at timestamptz,
     stopped_at           timestamptz,
     last_checked_at      timestamptz,
+    lookup_failed_at     timestamptz,
     created_at           timestamptz NOT NULL,
     UNIQUE (user_id, address)
 );

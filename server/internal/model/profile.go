@@ -38,5 +38,7 @@ type WatchedEmail struct {
 	StoppedAt *time.Time
 	// LastCheckedAt is when the last successful lookup started.
 	LastCheckedAt *time.Time
-	CreatedAt     time.Time
+	// LookupFailedAt is when a sweep last failed to look the address up.
+	LookupFailedAt *time.Time
+	CreatedAt      time.Time
 }

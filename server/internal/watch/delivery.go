@@ -35,10 +35,21 @@ type pushJob struct {
 
 func (pushJob) Kind() string { return "watch_push" }
 
-// queueNotification enqueues a mail and the pushes in tx, unless this sweep has already notified userID of kind.
+// renewIfAppOpened renews a sweep's notification once its user has opened the app since. A sweep can take
+// hours, and the notification says nothing about an alert that was stored after the user looked.
+var renewIfAppOpened = clause.OnConflict{
+	Columns:   []clause.Column{{Name: "user_id"}, {Name: "kind"}, {Name: "sweep_id"}},
+	DoUpdates: clause.AssignmentColumns([]string{"created_at"}),
+	Where: clause.Where{Exprs: []clause.Expression{
+		gorm.Expr("notifications.created_at < (SELECT last_opened_at FROM users WHERE id = notifications.user_id)"),
+	}},
+}
+
+// queueNotification enqueues a mail and the pushes in tx, unless this sweep has already notified userID of kind
+// and they have not opened the app since.
 func (s *Service) queueNotification(tx *gorm.DB, userID uuid.UUID, kind model.NotificationKind, sweepID uuid.UUID) error {
 	notification := model.Notification{UserID: userID, Kind: kind, SweepID: sweepID}
-	insertion := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&notification)
+	insertion := tx.Clauses(renewIfAppOpened).Create(&notification)
 	if insertion.Error != nil || insertion.RowsAffected == 0 {
 		return insertion.Error
 	}

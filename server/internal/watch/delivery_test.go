@@ -112,3 +112,12 @@ func TestMetricsShowQueueDepthAndAges(t *testing.T) {
 	require.Regexp(t, `hearthwatch_job_age_seconds\{name="watch-daily"\} 50\d\d`, metrics)
 	require.Regexp(t, `hearthwatch_watch_oldest_check_age_seconds 50\d\d`, metrics)
 }
+
+func TestOldestCheckAgeCountsAnAddressThatWasNeverChecked(t *testing.T) {
+	t.Parallel()
+	s, _ := newWatchFixture(t)
+
+	s.Clock.Advance(5000 * time.Second)
+
+	require.Regexp(t, `hearthwatch_watch_oldest_check_age_seconds 50\d\d`, readMetrics(s))
+}

@@ -33,11 +33,14 @@ func selectLostWatch(now time.Time) clause.Expr {
 	return gorm.Expr("profiles.watch_consent_at IS NOT NULL AND NOT ?", subscription.SelectCovered(now))
 }
 
+// readOldestCheckAge counts an address that has never been checked from when it was added or given consent.
 func (s *Service) readOldestCheckAge(ctx context.Context) ([]metrics.Sample, error) {
 	now := s.core.Clock.Now()
 	var oldest struct{ LastCheckedAt time.Time }
 	err := selectWatchedEmails(s.core.DB.WithContext(ctx), now).
-		Select("COALESCE(min(emails.last_checked_at), ?) AS last_checked_at", now).Scan(&oldest).Error
+		Select(`COALESCE(
+			min(COALESCE(emails.last_checked_at, GREATEST(emails.created_at, profiles.watch_consent_at))), ?
+		) AS last_checked_at`, now).Scan(&oldest).Error
 	if err != nil {
 		return nil, fmt.Errorf("read oldest check: %w", err)
 	}

@@ -26,7 +26,7 @@ func newAlertMail(address string) mail.Message {
 		Subject: PushText,
 		Body: PushText + `
 
-To keep them private, the details appear only in the Hearthwatch app. Open it on your phone and tap the bell.
+Hearthwatch has something for you to look at. To keep the details private, we show them only in the app. Open Hearthwatch on your phone and tap the bell on Home.
 
 We never put a link in an alert, and we never ask for a password or a payment.
 `,
@@ -48,7 +48,7 @@ func newInactivityMail(user model.User, now time.Time) mail.Message {
 
 Watch checks for new data breaches as long as you open the app once every %d days. Just open it on your phone: there is nothing else to do.
 
-If your phone showed “%s”, this reminder is why.
+This reminder may show on your phone as “%s”. A new breach shows the same words, so check your alerts while you are there.
 `, now.Sub(user.LastOpenedAt)/clock.Day, outlook, auth.InactivityLimit/clock.Day, PushText),
 	}
 }

@@ -86,6 +86,16 @@ func TestReminderIsSentLateWhenItsDayWasMissed(t *testing.T) {
 	require.Contains(t, s.Mailbox.GetMessages()[0].Body, "for 40 days. Watch will pause in less than 5 days.")
 }
 
+func TestReminderDoesNotExplainAwayABreachAlert(t *testing.T) {
+	t.Parallel()
+	s, _ := newWatchFixture(t)
+	s.Clock.Advance(38 * clock.Day)
+
+	runAndDeliver(s, watch.DailyJob)
+
+	require.Contains(t, s.Mailbox.GetMessages()[0].Body, "A new breach shows the same words")
+}
+
 func TestRemindersStartAgainAfterTheAppIsOpened(t *testing.T) {
 	t.Parallel()
 	s, ann := newWatchFixture(t)

@@ -68,7 +68,7 @@
   <span class="status">Stopped</span>
   <h1>This address is not being watched</h1>
   <p class="address">{{.Address}}</p>
-  <p>Hearthwatch will not send <strong>{{.Requester}}</strong> any new alerts about it.</p>
+  <p>We will not check it each day for <strong>{{.Requester}}</strong>, or notify them when it appears in a new breach.</p>
   {{- if .CanConfirm}}
   <form method="post" action="{{.URL}}/confirm"><button class="secondary">Allow Watch after all</button></form>
   {{- else}}
@@ -91,7 +91,7 @@
   <span class="status warning">Link expired</span>
   <h1>This link is more than 7 days old</h1>
   <p class="address">{{.Address}}</p>
-  <p>This address is not being watched. If you would like it to be, ask <strong>{{.Requester}}</strong> to send you a new link from the app.</p>
+  <p>We are not watching this address for <strong>{{.Requester}}</strong>. If you would like us to, ask them to send you a new link from the app.</p>
 {{- end}}
 </main>
 <footer>Hearthwatch never asks for a password, a code or a payment on this page.</footer>

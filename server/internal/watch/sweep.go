@@ -1,6 +1,7 @@
 package watch
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -95,10 +96,10 @@ func (s *sweep) checkDueAddresses(ctx context.Context) error {
 	}
 
 	lookups, lookupCtx := errgroup.WithContext(ctx)
-	// One slot is for the dispatcher.
-	lookups.SetLimit(lookupConcurrency + 1)
-	lookups.Go(func() error { return s.dispatchLookups(lookupCtx, lookups) })
-	err = lookups.Wait()
+	lookups.SetLimit(lookupConcurrency)
+	dispatchErr := s.dispatchLookups(lookupCtx, lookups)
+	// An error of a lookup comes first, because it also cancels the dispatch.
+	err = cmp.Or(lookups.Wait(), dispatchErr)
 
 	checkedCount, failedCount := s.checkedCount.Load(), s.failedCount.Load()
 	if checkedCount+failedCount > 0 {
@@ -110,16 +111,21 @@ func (s *sweep) checkDueAddresses(ctx context.Context) error {
 	return err
 }
 
-// dispatchLookups starts one lookup for each distinct due address, at the allowed rate. The address that
-// has waited longest goes first, so sweeps that are cut short still reach every address in turn.
+// dispatchLookups starts one lookup for each distinct due address, at the allowed rate. The address whose
+// last attempt is oldest goes first, so sweeps that are cut short still reach every address in turn,
+// even if the source always refuses some.
 func (s *sweep) dispatchLookups(ctx context.Context, lookups *errgroup.Group) error {
 	var addresses []string
-	err := s.selectDueEmails(ctx).Group("emails.address").Order("min(emails.last_checked_at) NULLS FIRST").
+	err := s.selectDueEmails(ctx).Group("emails.address").
+		Order("min(GREATEST(emails.last_checked_at, emails.lookup_failed_at)) NULLS FIRST").
 		Pluck("emails.address", &addresses).Error
 	if err != nil {
 		return fmt.Errorf("list due addresses: %w", err)
 	}
 	for _, address := range addresses {
+		if s.consecutiveFailures.Load() >= maxConsecutiveFailures {
+			return fmt.Errorf("%d consecutive lookups failed", maxConsecutiveFailures)
+		}
 		if err := s.waitForLookupSlot(ctx); err != nil {
 			return err
 		}
@@ -150,12 +156,7 @@ func (s *sweep) checkAddress(ctx context.Context, address string) error {
 	}
 	result, err := s.lookUpWithRetries(ctx, address)
 	if errors.Is(err, problem.ErrProviderUnavailable) && ctx.Err() == nil {
-		s.failedCount.Add(1)
-		s.core.Logger.WarnContext(ctx, "lookup failed", "error", err)
-		if s.consecutiveFailures.Add(1) >= maxConsecutiveFailures {
-			return fmt.Errorf("%d consecutive lookups failed: %w", maxConsecutiveFailures, err)
-		}
-		return nil
+		return s.recordFailure(ctx, address, err)
 	}
 	if err != nil {
 		return err
@@ -165,6 +166,19 @@ func (s *sweep) checkAddress(ctx context.Context, address string) error {
 		return fmt.Errorf("store lookup result: %w", err)
 	}
 	s.checkedCount.Add(1)
+	return nil
+}
+
+// recordFailure counts a failed lookup, and moves address to the end of the next sweep.
+func (s *sweep) recordFailure(ctx context.Context, address string, lookupErr error) error {
+	s.failedCount.Add(1)
+	s.consecutiveFailures.Add(1)
+	s.core.Logger.WarnContext(ctx, "lookup failed", "error", lookupErr)
+	err := s.core.DB.WithContext(ctx).Model(&model.WatchedEmail{}).Where("address = ?", address).
+		Update("lookup_failed_at", s.core.Clock.Now()).Error
+	if err != nil {
+		return fmt.Errorf("record failed lookup: %w", err)
+	}
 	return nil
 }
 

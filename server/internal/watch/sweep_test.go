@@ -71,6 +71,24 @@ func TestOneSweepSendsAUserOnePush(t *testing.T) {
 	require.Len(t, s.Pushes.GetPushes(), 1)
 }
 
+func TestAlertStoredAfterTheUserOpensTheAppMidSweepIsPushed(t *testing.T) {
+	t.Parallel()
+	s, ann := newWatchFixture(t)
+	ann.addVerifiedEmail(t, s, ann.profileID, "work@example.com")
+	s.Breaches.AddBreach(fake.NewBreach("Acme"), address, "work@example.com")
+	s.Breaches.SetBeforeLookup(func(_ context.Context, lookedUp string) error {
+		if lookedUp != address {
+			assert.Eventually(t, func() bool { return s.CountRows("notifications") == 1 }, 5*time.Second, 10*time.Millisecond)
+			ann.openApp()
+		}
+		return nil
+	})
+
+	runAndDeliver(s, watch.SweepJob)
+
+	require.Len(t, s.Pushes.GetPushes(), 2)
+}
+
 func TestAddressThatTwoUsersWatchIsLookedUpOnce(t *testing.T) {
 	t.Parallel()
 	s, _ := newWatchFixture(t)
@@ -182,6 +200,27 @@ func TestOneFailingAddressDoesNotStopTheOthers(t *testing.T) {
 	s.RunJob(watch.DailyJob)
 
 	require.NotNil(t, bob.GetOverview().Watch.LastCheckedAt)
+}
+
+func TestAddressesThatAlwaysFailDoNotBlockLaterSweeps(t *testing.T) {
+	t.Parallel()
+	const failingAddressCount = 120
+	s, ann := newWatchFixture(t)
+	s.RunJob(watch.DailyJob)
+	require.NoError(t, fixture.SeedWatchers(s.DB, 1, failingAddressCount, s.Clock.Now()))
+	s.Breaches.AddBreach(fake.NewBreach("Acme"), address)
+	s.Breaches.SetBeforeLookup(func(_ context.Context, lookedUp string) error {
+		if lookedUp != address {
+			return errors.New("HTTP status 400")
+		}
+		return nil
+	})
+
+	for range 4 {
+		t.Log(s.App.Scheduler.RunJob(t.Context(), watch.SweepJob))
+	}
+
+	require.Len(t, ann.GetOverview().Alerts, 1)
 }
 
 func TestRateLimitedLookupIsRetriedAfterTheGivenDelay(t *testing.T) {
