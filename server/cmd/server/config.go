@@ -36,13 +36,16 @@ type config struct {
 	Firm                   firmConfig
 }
 
-func readConfig() (config, error) {
-	parsed, err := env.ParseAs[config]()
+func readConfig(environment map[string]string) (config, error) {
+	parsed, err := env.ParseAsWithOptions[config](env.Options{Environment: environment})
+	for index, proxy := range parsed.TrustedProxies {
+		parsed.TrustedProxies[index] = strings.TrimSpace(proxy)
+	}
 	switch {
 	case err != nil:
 		return parsed, fmt.Errorf("read configuration: %w", err)
-	case parsed.PublicURL.Scheme == "" || parsed.PublicURL.Host == "":
-		return parsed, errors.New("PUBLIC_URL must be an absolute URL")
+	case parsed.PublicURL.Scheme != "https" || parsed.PublicURL.Host == "":
+		return parsed, errors.New("PUBLIC_URL must be an absolute https URL, because the links in mail hold tokens")
 	case parsed.DatabaseMaxConnections < minDatabaseConnections:
 		return parsed, fmt.Errorf("DATABASE_MAX_CONNECTIONS must be at least %d", minDatabaseConnections)
 	case parsed.HIBP.RequestsPerMinute < 1:

@@ -11,6 +11,7 @@ import (
 	"os/signal"
 	"syscall"
 
+	"github.com/caarlos0/env/v11"
 	"golang.org/x/sync/errgroup"
 
 	"hearthwatch/server/internal/database"
@@ -29,7 +30,7 @@ func run(logger *slog.Logger) (err error) {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
-	config, err := readConfig()
+	config, err := readConfig(env.ToMap(os.Environ()))
 	if err != nil {
 		return err
 	}

@@ -152,10 +152,10 @@ func TestCodeRequestsAreLimitedPerAddressUntilTheWindowEnds(t *testing.T) {
 }
 
 // requestCodesAsProxy asks for 101 codes, each for a new address and forwarded for a new client.
-func requestCodesAsProxy(s *testserver.Server) (last *testserver.Response) {
+func requestCodesAsProxy(s *testserver.Server, headerName string) (last *testserver.Response) {
 	client := s.NewClient()
 	for index := range 101 {
-		client.Header = http.Header{"X-Forwarded-For": {fmt.Sprintf("198.51.100.%d", index)}}
+		client.Header = http.Header{headerName: {fmt.Sprintf("198.51.100.%d", index)}}
 		last = requestCode(client, fmt.Sprintf("user%d@example.com", index))
 	}
 	return last
@@ -164,14 +164,21 @@ func requestCodesAsProxy(s *testserver.Server) (last *testserver.Response) {
 func TestForwardedForHeaderDoesNotEvadeTheClientLimit(t *testing.T) {
 	t.Parallel()
 
-	requestCodesAsProxy(testserver.New(t)).RequireProblem(api.ProblemCodeRateLimited)
+	requestCodesAsProxy(testserver.New(t), "X-Forwarded-For").RequireProblem(api.ProblemCodeRateLimited)
 }
 
 func TestClientsBehindATrustedProxyHaveSeparateLimits(t *testing.T) {
 	t.Parallel()
 	s := testserver.New(t, func(dependencies *server.Dependencies) { dependencies.TrustedProxies = []string{"192.0.2.0/24"} })
 
-	requestCodesAsProxy(s).RequireSuccess()
+	requestCodesAsProxy(s, "X-Forwarded-For").RequireSuccess()
+}
+
+func TestRealIPHeaderDoesNotEvadeTheClientLimitBehindATrustedProxy(t *testing.T) {
+	t.Parallel()
+	s := testserver.New(t, func(dependencies *server.Dependencies) { dependencies.TrustedProxies = []string{"192.0.2.0/24"} })
+
+	requestCodesAsProxy(s, "X-Real-Ip").RequireProblem(api.ProblemCodeRateLimited)
 }
 
 func TestMailOutageDoesNotUseUpTheAddressLimit(t *testing.T) {

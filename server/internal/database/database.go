@@ -2,6 +2,7 @@
 package database
 
 import (
+	"cmp"
 	"context"
 	"database/sql/driver"
 	"errors"
@@ -12,6 +13,8 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -21,25 +24,34 @@ import (
 	"hearthwatch/server/migrations"
 )
 
+// defaultConnectTimeout applies to a URL without connect_timeout, for which the driver would wait indefinitely.
+const defaultConnectTimeout = 5 * time.Second
+
+// enableKeepalives makes PostgreSQL end the session a minute after this host stops responding.
+// With the operating system's default, a host that lost power would keep its lock for two hours.
+const enableKeepalives = "SET tcp_keepalives_idle = 30; SET tcp_keepalives_interval = 10; SET tcp_keepalives_count = 3"
+
 // Open connects to url with a pool of maxConnections, and applies pending migrations.
 func Open(ctx context.Context, url string, maxConnections int) (*gorm.DB, error) {
-	db, err := gorm.Open(postgres.Open(url), &gorm.Config{
+	config, err := pgx.ParseConfig(url)
+	if err != nil {
+		return nil, fmt.Errorf("parse database URL: %w", err)
+	}
+	config.ConnectTimeout = cmp.Or(config.ConnectTimeout, defaultConnectTimeout)
+	pool := stdlib.OpenDB(*config)
+	pool.SetMaxOpenConns(maxConnections)
+	pool.SetMaxIdleConns(maxConnections)
+	pool.SetConnMaxIdleTime(time.Minute)
+
+	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		// GORM's logger prints query parameters, which include addresses.
 		Logger:                 logger.Discard,
 		TranslateError:         true,
 		SkipDefaultTransaction: true,
 	})
 	if err != nil {
-		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
+		return nil, errors.Join(fmt.Errorf("connect to PostgreSQL: %w", err), pool.Close())
 	}
-	pool, err := db.DB()
-	if err != nil {
-		return nil, fmt.Errorf("get connection pool: %w", err)
-	}
-	pool.SetMaxOpenConns(maxConnections)
-	pool.SetMaxIdleConns(maxConnections)
-	pool.SetConnMaxIdleTime(time.Minute)
-
 	if err := migrations.Apply(ctx, pool); err != nil {
 		return nil, errors.Join(err, pool.Close())
 	}
@@ -69,10 +81,13 @@ func LockUser(tx *gorm.DB, userID uuid.UUID) error {
 }
 
 // WithAdvisoryLock waits until no other caller on any replica holds the lock called name, and then calls run.
-// PostgreSQL releases the lock if this process dies.
+// PostgreSQL releases the lock if this process or its host dies.
 func WithAdvisoryLock(ctx context.Context, db *gorm.DB, name string, run func() error) error {
-	// A session lock belongs to one connection, so both statements must use the same one.
+	// A session lock belongs to one connection, so every statement must use the same one.
 	return db.WithContext(ctx).Connection(func(connection *gorm.DB) (err error) {
+		if err := connection.Exec(enableKeepalives).Error; err != nil {
+			return fmt.Errorf("enable keepalives for lock %q: %w", name, err)
+		}
 		if err := connection.Exec("SELECT pg_advisory_lock(hashtextextended(?, 0))", name).Error; err != nil {
 			return fmt.Errorf("acquire lock %q: %w", name, err)
 		}

@@ -10,12 +10,13 @@ import (
 
 func TestNormaliseAcceptsAddressesAsPeopleTypeThem(t *testing.T) {
 	for input, expected := range map[string]string{
-		"Ann@Example.COM":            "ann@example.com",
-		" ann@example.com\n":         "ann@example.com",
-		"\u00a0ann@example.com":      "ann@example.com",
-		"ann.lee+shop@example.co.uk": "ann.lee+shop@example.co.uk",
-		"o'neill@example.ie":         "o'neill@example.ie",
-		"ann@bücher.example":         "ann@xn--bcher-kva.example",
+		"Ann@Example.COM":             "ann@example.com",
+		" ann@example.com\n":          "ann@example.com",
+		"\u00a0ann@example.com":       "ann@example.com",
+		"\u202aann@example.com\u202c": "ann@example.com",
+		"ann.lee+shop@example.co.uk":  "ann.lee+shop@example.co.uk",
+		"o'neill@example.ie":          "o'neill@example.ie",
+		"ann@bücher.example":          "ann@xn--bcher-kva.example",
 	} {
 		address, err := Normalise(input)
 

@@ -40,6 +40,8 @@ func newRouter(core *core.Core, trustedProxies []string, operations operations) 
 	}
 	engine := gin.New()
 	engine.ContextWithFallback = true
+	// Gin would also believe X-Real-IP, which most proxies pass on from the client unchanged.
+	engine.RemoteIPHeaders = []string{"X-Forwarded-For"}
 	if err := engine.SetTrustedProxies(trustedProxies); err != nil {
 		return nil, fmt.Errorf("set trusted proxies %v: %w", trustedProxies, err)
 	}

@@ -29,8 +29,8 @@ var goneErrors = []string{"Unregistered", "NotRegistered", "Requested entity was
 // Config is read from the environment.
 type Config struct {
 	URL string `env:"PUSH_GATEWAY_URL"`
-	// Topic is the iOS app's bundle id. Without it, the gateway's own default applies.
-	Topic string `env:"PUSH_IOS_TOPIC"`
+	// Topic is the iOS app's bundle id. APNs needs it with token-based credentials.
+	Topic string `env:"PUSH_IOS_TOPIC" envDefault:"uk.hearthwatch.app"`
 }
 
 // Client implements watch.PushSender. The gateway must run with core.sync, or it reports no failures.

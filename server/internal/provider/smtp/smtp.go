@@ -3,9 +3,12 @@ package smtp
 
 import (
 	"context"
+	"crypto/rand"
 	"errors"
 	"fmt"
+	netmail "net/mail"
 	"net/netip"
+	"strings"
 	"time"
 
 	gomail "github.com/wneessen/go-mail"
@@ -33,14 +36,18 @@ type Config struct {
 type Sender struct {
 	client *gomail.Client
 	from   string
+	// domain is the domain of from. It replaces this machine's host name, which recipients would see in the headers.
+	domain string
 }
 
 // New returns a sender. It requires TLS unless Host is a loopback IP address.
 func New(config Config) (*Sender, error) {
-	if err := gomail.NewMsg().From(config.From); err != nil {
+	from, err := netmail.ParseAddress(config.From)
+	if err != nil {
 		return nil, fmt.Errorf("parse SMTP_FROM: %w", err)
 	}
-	options := []gomail.Option{gomail.WithPort(config.Port), gomail.WithTimeout(timeout)}
+	domain := from.Address[strings.LastIndex(from.Address, "@")+1:]
+	options := []gomail.Option{gomail.WithPort(config.Port), gomail.WithTimeout(timeout), gomail.WithHELO(domain)}
 	if config.Port == implicitTLSPort {
 		options = append(options, gomail.WithSSL())
 	}
@@ -55,7 +62,7 @@ func New(config Config) (*Sender, error) {
 	if err != nil {
 		return nil, fmt.Errorf("create SMTP client: %w", err)
 	}
-	return &Sender{client: client, from: config.From}, nil
+	return &Sender{client: client, from: config.From, domain: domain}, nil
 }
 
 // Send implements mail.Sender.
@@ -64,6 +71,7 @@ func (s *Sender) Send(ctx context.Context, message mail.Message) error {
 	if errors.Join(outgoing.From(s.from), outgoing.To(message.To)) != nil {
 		return errors.New("send mail: the recipient is not a valid address")
 	}
+	outgoing.SetMessageIDWithValue(rand.Text() + "@" + s.domain)
 	outgoing.Subject(message.Subject)
 	outgoing.SetGenHeader("Auto-Submitted", "auto-generated")
 	outgoing.SetBodyString(gomail.TypeTextPlain, message.Body)
