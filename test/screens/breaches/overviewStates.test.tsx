@@ -47,6 +47,20 @@ describe('an empty inbox', () => {
 });
 
 describe('without a cached overview', () => {
+  test('the overview is read again if its first request began before the open was recorded', async () => {
+    const { phone } = await createSignedInPhone('first-launch@example.com');
+    const sendRequest = phone.fetch;
+    let overviewRequestCount = 0;
+    phone.fetch = (request, options) =>
+      request.url.endsWith('/overview') && ++overviewRequestCount === 1
+        ? new Promise(() => undefined)
+        : sendRequest(request, options);
+
+    const app = await renderApp(phone);
+
+    expect(await app.findByText('Watch is off')).toBeOnTheScreen();
+  });
+
   test('an expired session is not shown as “Watch is off”', async () => {
     const { account, phone } = await createSignedInPhone('expired-watch@example.com');
     await revokeSession(account);
