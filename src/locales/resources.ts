@@ -11,6 +11,7 @@ import plan from './en/plan.json';
 import profiles from './en/profiles.json';
 import scamHelp from './en/scamHelp.json';
 import settings from './en/settings.json';
+import shared from './en/shared.json';
 import tools from './en/tools.json';
 import watch from './en/watch.json';
 
@@ -29,6 +30,7 @@ export const englishResources = {
   profiles,
   scamHelp,
   settings,
+  shared,
   tools,
   watch,
 };

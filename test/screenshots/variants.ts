@@ -38,7 +38,10 @@ function addLargeTextStyle(page: Page) {
     const rules = Array.from(document.querySelectorAll('[dir], [dir] span, input, textarea')).map(
       (element, index) => {
         const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
-        if (fontFamily.includes('ionicons') || element.closest('[role=tablist]')) {
+        if (
+          fontFamily.includes('ionicons') ||
+          element.closest('[role=tablist]:has([aria-label=Home])')
+        ) {
           return '';
         }
         const size = parseFloat(fontSize);

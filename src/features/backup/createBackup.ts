@@ -1,7 +1,7 @@
 import { encodeKey } from '../../crypto/secretbox';
 import { toCalendarDate } from '../../format/calendarDate';
 import type { TextFile } from '../../platform/documents';
-import type { SecureKey, SecureStore } from '../../platform/secureStore';
+import type { SecureStore } from '../../platform/secureStore';
 import { putRecord } from '../../storage/changes';
 import type { LocalDatabase } from '../../storage/LocalDatabase';
 import { createSnapshot } from '../../storage/snapshot';
@@ -9,9 +9,6 @@ import { vaultItemCollection } from '../vault/collections';
 import { serializeBackup, type BackupContents } from './backupFile';
 import { LAST_BACKUP_ID, lastBackupCollection } from './collections';
 import { getVersionId, mergeVersionHistory, readVersionIds } from './versionHistory';
-
-/** The secure-store entries that every backup carries. The vault key travels only with the vault. */
-export const BACKED_UP_SECURE_KEYS: readonly SecureKey[] = ['householdKeys'];
 
 /** Collects the user's records and keys. A null `vaultKey` leaves the vault out. */
 export async function collectBackupContents(
@@ -21,11 +18,9 @@ export async function collectBackupContents(
   now: Date,
 ): Promise<BackupContents> {
   const secureEntries: BackupContents['secureEntries'] = {};
-  for (const secureKey of BACKED_UP_SECURE_KEYS) {
-    const value = await secureStore.getItem(secureKey);
-    if (value !== null) {
-      secureEntries[secureKey] = value;
-    }
+  const householdKeys = await secureStore.getItem('householdKeys');
+  if (householdKeys !== null) {
+    secureEntries.householdKeys = householdKeys;
   }
 
   const snapshot = createSnapshot(database);

@@ -5,13 +5,13 @@ import { UnreadableRecordError, type Collection } from '../../storage/collection
 import type { LocalDatabase } from '../../storage/LocalDatabase';
 import { createRecordId } from '../../storage/recordId';
 import { readSnapshot, type SnapshotEntry } from '../../storage/snapshot';
+import { mergeSecrets } from '../household/secrets';
 import { vaultItemCollection } from '../vault/collections';
 import { sealedItemSchema } from '../vault/vaultItem';
 import { readVaultKey, writeVaultKey } from '../vault/vaultKey';
 import { BackupError, openBackupFile, type BackupContents, type BackupFile } from './backupFile';
 import { LAST_BACKUP_ID, lastBackupCollection } from './collections';
 import { copyCaseRecords } from './copyCaseRecords';
-import { BACKED_UP_SECURE_KEYS } from './createBackup';
 import { mergeEntry, type KnownVersions, type RecordChanges } from './mergeEntry';
 import { mergeVault } from './mergeVault';
 import { mergeVersionHistory, readVersionIds } from './versionHistory';
@@ -73,16 +73,14 @@ export async function restoreBackup(
   return { restoredCount: writes.length, conflictCount: copies.length };
 }
 
-/** Adds the entries that the phone lacks. Adopting the recovery key spares the user a second one. */
+/** A phone without a recovery key adopts the backup's, which spares the user a second one. */
 async function restoreSecureEntries(secureStore: SecureStore, backup: OpenedBackup): Promise<void> {
-  const entries = BACKED_UP_SECURE_KEYS.map((key) => ({ key, value: backup.secureEntries[key] }));
-  for (const { key, value } of [
-    ...entries,
-    { key: 'recoveryKey', value: backup.recoveryKey } as const,
-  ]) {
-    if (value !== undefined && (await secureStore.getItem(key)) === null) {
-      await secureStore.setItem(key, value);
-    }
+  const { householdKeys } = backup.secureEntries;
+  if (householdKeys !== undefined) {
+    await mergeSecrets(secureStore, householdKeys);
+  }
+  if ((await secureStore.getItem('recoveryKey')) === null) {
+    await secureStore.setItem('recoveryKey', backup.recoveryKey);
   }
 }
 

@@ -1,4 +1,5 @@
 import {
+  EMPTY_RESPONSES,
   createBreachAlert,
   createCheckupInput,
   createResponses,
@@ -6,7 +7,7 @@ import {
   SECURE_DEVICE,
 } from '../../../test/fixtures/checkup';
 import { evaluateCheckup } from './checkup';
-import { applyAnswer, applyCompletion, EMPTY_RESPONSES } from './responses';
+import { applyAnswer, applyCompletion } from './responses';
 import type { CheckupInput } from './types';
 
 function evaluate(overrides: Partial<CheckupInput>) {

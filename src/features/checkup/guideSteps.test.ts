@@ -1,8 +1,9 @@
+import { EMPTY_RESPONSES } from '../../../test/fixtures/checkup';
 import { AREAS, SOCIAL_APPS } from '../../content/checkup/areas';
 import { GUIDE_IDS, GUIDES } from '../../content/checkup/guides/guides';
 import { QUESTIONS } from '../../content/checkup/questions';
 import { differsByPlatform, listGuideSteps } from './guideSteps';
-import { EMPTY_RESPONSES, listPromptIds } from './responses';
+import { listPromptIds } from './responses';
 
 test('a step for the other platform is omitted', () => {
   const titles = listGuideSteps(GUIDES.theftProtection, 'android').map((step) => step.title);

@@ -1,4 +1,5 @@
 import {
+  EMPTY_RESPONSES,
   createBreachAlert,
   createCheckupInput,
   createResponses,
@@ -8,7 +9,7 @@ import {
 } from '../../../test/fixtures/checkup';
 import type { Area } from '../../content/checkup/areas';
 import { evaluateArea } from './levels';
-import { applyAnswer, applySocialApps, EMPTY_RESPONSES } from './responses';
+import { applyAnswer, applySocialApps } from './responses';
 import type { CheckupInput } from './types';
 
 function getLevel(area: Area, overrides: Partial<CheckupInput>, now = NOW) {

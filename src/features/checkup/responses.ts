@@ -13,8 +13,6 @@ import type { PromptStatus, Responses } from './types';
 
 export const ANSWER_MAX_AGE_DAYS = 180;
 
-export const EMPTY_RESPONSES: Responses = { answers: {}, socialApps: null, completions: {} };
-
 function isCurrent(timestamp: string, now: Date): boolean {
   return differenceInCalendarDays(now, parseISO(timestamp)) <= ANSWER_MAX_AGE_DAYS;
 }

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import fc from 'fast-check';
 import {
+  EMPTY_RESPONSES,
   createBreachAlert,
   createCheckupInput,
   createResponses,
@@ -13,7 +14,7 @@ import { GUIDE_IDS } from '../../content/checkup/guides/guides';
 import { CHOICES, QUESTION_IDS } from '../../content/checkup/questions';
 import { evaluateCheckup } from './checkup';
 import { evaluateAreas } from './levels';
-import { applyCompletion, EMPTY_RESPONSES } from './responses';
+import { applyCompletion } from './responses';
 import { calculateScore, getScoreBand, HIGHEST_SCORE } from './score';
 import type { CheckupInput } from './types';
 

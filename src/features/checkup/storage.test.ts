@@ -1,8 +1,8 @@
 import { StandInKeyValueStore } from '../../../dev/standIns/storage';
-import { createResponses, NOW } from '../../../test/fixtures/checkup';
+import { EMPTY_RESPONSES, createResponses, NOW } from '../../../test/fixtures/checkup';
 import { LocalDatabase } from '../../storage/LocalDatabase';
 import { checkupCollections, scoreHistoryCollection } from './collections';
-import { applyAnswer, applyCompletion, EMPTY_RESPONSES, removeCompletion } from './responses';
+import { applyAnswer, applyCompletion, removeCompletion } from './responses';
 import {
   getCheckupDeletions,
   readResponses,

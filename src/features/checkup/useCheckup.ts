@@ -68,9 +68,3 @@ export function useCheckup(profileId: string): ProfileCheckup {
     return { ...evaluateCheckup(input, now), profileId, responses, now, hasAllInputs };
   }, [allAlerts, facts, hasAllInputs, now, profileId, registration, responses]);
 }
-
-/** Returns the phone owner's score, or null before the first answer and while an input is missing. */
-export function useOwnScore(): number | null {
-  const { score, hasAllInputs } = useCheckup(OWN_PROFILE_ID);
-  return hasAllInputs ? score : null;
-}

@@ -25,7 +25,7 @@ import type { ScreenProps } from '../../routes/navigators';
 import { themes } from '../../theme/themes';
 import { radius, spacing } from '../../theme/tokens';
 import { LoadError, useShowError } from '../shared/errorViews';
-import { useCopyText } from '../tools/useCopyText';
+import { useCopyText } from '../shared/useCopyText';
 
 /** The two people are often in the same room, so the screen notices soon that the code was used. */
 const POLL_INTERVAL_MS = 4000;

@@ -1,3 +1,4 @@
+import { SAMPLE_HOUSEHOLD_KEYS } from '../../../dev/sampleLogin';
 import fc from 'fast-check';
 import {
   BackupError,
@@ -165,13 +166,13 @@ test('the default preferences of a new phone do not replace the backed-up region
 
 test('restores the household keys and the recovery key, but not the session', async () => {
   const { second } = await createPhonePair(async ({ secureStore }) => {
-    await secureStore.setItem('householdKeys', 'keys');
+    await secureStore.setItem('householdKeys', SAMPLE_HOUSEHOLD_KEYS);
     await secureStore.setItem('sessionToken', 'token');
   });
 
   expect(second.secureStore.values).toEqual(
     new Map([
-      ['householdKeys', 'keys'],
+      ['householdKeys', SAMPLE_HOUSEHOLD_KEYS],
       ['recoveryKey', RECOVERY_KEY],
     ]),
   );

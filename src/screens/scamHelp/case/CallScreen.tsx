@@ -14,7 +14,7 @@ import { useDatabase, useRecord } from '../../../storage/hooks';
 import { createRecordId } from '../../../storage/recordId';
 import { useDraftForm } from '../../../storage/useDraftForm';
 import { DeleteButton } from '../shared/DeleteButton';
-import { DraftFormScreen } from '../shared/DraftFormScreen';
+import { DraftFormScreen } from '../../shared/DraftFormScreen';
 import type { CaseScreenProps } from '../shared/withCaseFile';
 
 export function CallScreen({ route }: CaseScreenProps<'ScamCall'>) {

@@ -23,7 +23,7 @@ import { useDatabase } from '../../../storage/hooks';
 import { createRecordId } from '../../../storage/recordId';
 import { useDraftForm } from '../../../storage/useDraftForm';
 import { AMOUNT_INPUT_PROPS } from '../shared/amountInputProps';
-import { DraftFormScreen } from '../shared/DraftFormScreen';
+import { DraftFormScreen } from '../../shared/DraftFormScreen';
 import type { CaseScreenProps } from '../shared/withCaseFile';
 
 type CaseFormSchema = ReturnType<typeof createCaseFormSchema>;

@@ -19,7 +19,7 @@ import { useServices } from '../../../platform/ServicesContext';
 import { useDatabase } from '../../../storage/hooks';
 import { useDraftForm } from '../../../storage/useDraftForm';
 import { AMOUNT_INPUT_PROPS } from '../shared/amountInputProps';
-import { DraftFormScreen } from '../shared/DraftFormScreen';
+import { DraftFormScreen } from '../../shared/DraftFormScreen';
 import type { CaseScreenProps } from '../shared/withCaseFile';
 
 const REFERENCE_INPUT = { autoCapitalize: 'characters', autoCorrect: false } as const;

@@ -17,7 +17,7 @@ import { createRecordId } from '../../../storage/recordId';
 import { useDraftForm } from '../../../storage/useDraftForm';
 import { AMOUNT_INPUT_PROPS } from '../shared/amountInputProps';
 import { DeleteButton } from '../shared/DeleteButton';
-import { DraftFormScreen } from '../shared/DraftFormScreen';
+import { DraftFormScreen } from '../../shared/DraftFormScreen';
 import type { CaseScreenProps } from '../shared/withCaseFile';
 
 export function ReplyScreen({ route, file: { scamCase } }: CaseScreenProps<'ScamReply'>) {

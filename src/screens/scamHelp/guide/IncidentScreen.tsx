@@ -19,7 +19,7 @@ import type { ScreenProps } from '../../../routes/navigators';
 import { useDatabase } from '../../../storage/hooks';
 import { useDraftForm } from '../../../storage/useDraftForm';
 import { spacing } from '../../../theme/tokens';
-import { DraftFormScreen } from '../shared/DraftFormScreen';
+import { DraftFormScreen } from '../../shared/DraftFormScreen';
 
 const PERSONS = ['me', 'someoneElse'] as const;
 

@@ -9,7 +9,7 @@ import { useLetter } from '../../../features/scamHelp/useLetter';
 import { buildDraftId } from '../../../features/scamHelp/writes';
 import { useDatabase } from '../../../storage/hooks';
 import { useDraftForm } from '../../../storage/useDraftForm';
-import { DraftFormScreen } from '../shared/DraftFormScreen';
+import { DraftFormScreen } from '../../shared/DraftFormScreen';
 import type { CaseScreenProps } from '../shared/withCaseFile';
 
 export function LetterEditScreen({ route, file }: CaseScreenProps<'ScamLetterEdit'>) {

@@ -8,7 +8,7 @@ import { BulletList } from '../../../components/StepList';
 import { Text } from '../../../components/Text';
 import { formatCode, splitCode } from '../../../crypto/base32Code';
 import { MONOSPACE_FONT_FAMILY } from '../monospace';
-import { useCopyText } from '../useCopyText';
+import { useCopyText } from '../../shared/useCopyText';
 import { usePreventScreenCapture } from '../usePreventScreenCapture';
 
 /** The key in groups of four, with advice on keeping it. */

@@ -31,7 +31,7 @@ import type { ScreenProps } from '../../../routes/navigators';
 import { useDatabase, useRecord, useRecords } from '../../../storage/hooks';
 import { createRecordId } from '../../../storage/recordId';
 import { useDraftForm } from '../../../storage/useDraftForm';
-import { DraftFormScreen } from '../../scamHelp/shared/DraftFormScreen';
+import { DraftFormScreen } from '../../shared/DraftFormScreen';
 import { useShowError } from '../../shared/errorViews';
 import { SERVICE_KIND_ICONS } from './serviceKindIcons';
 

@@ -14,7 +14,7 @@ import type { ScreenProps } from '../../../routes/navigators';
 import { useDatabase, useRecord, useRecords } from '../../../storage/hooks';
 import { createRecordId } from '../../../storage/recordId';
 import { useDraftForm } from '../../../storage/useDraftForm';
-import { DraftFormScreen } from '../../scamHelp/shared/DraftFormScreen';
+import { DraftFormScreen } from '../../shared/DraftFormScreen';
 
 export function TrustedContactFormScreen({ route }: ScreenProps<'TrustedContactForm'>) {
   const { t } = useTranslation('tools');

@@ -13,7 +13,7 @@ import {
   type CharacterSetName,
 } from '../../../features/passwordGenerator/password';
 import { GENERATOR_MODES, useGenerator } from '../../../features/passwordGenerator/useGenerator';
-import { useCopyText } from '../useCopyText';
+import { useCopyText } from '../../shared/useCopyText';
 import { LengthControl } from './LengthControl';
 import { SecretCard } from './SecretCard';
 

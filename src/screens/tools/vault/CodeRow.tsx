@@ -7,7 +7,7 @@ import { Tick, tickRowStyles } from '../../../components/TickRow';
 import type { RecoveryCode } from '../../../features/vault/vaultItem';
 import { spacing } from '../../../theme/tokens';
 import { MONOSPACE_FONT_FAMILY } from '../monospace';
-import { useCopyText } from '../useCopyText';
+import { useCopyText } from '../../shared/useCopyText';
 
 const MASK = '••••••••';
 

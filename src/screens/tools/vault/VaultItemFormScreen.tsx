@@ -1,7 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/FormFields';
 import { Screen } from '../../../components/Screen';
@@ -9,6 +8,7 @@ import { useToast } from '../../../components/ToastProvider';
 import { parseCodeBlock } from '../../../features/vault/codeBlock';
 import { useItemForm } from '../../../features/vault/useItemForm';
 import { useServices } from '../../../platform/ServicesContext';
+import { DraftNotice } from '../../shared/DraftNotice';
 import { ErrorBanner, useShowError } from '../../shared/errorViews';
 import { MONOSPACE_FONT_FAMILY } from '../monospace';
 import { SECRET_INPUT_PROPS } from '../secretInputProps';
@@ -68,12 +68,7 @@ export function VaultItemFormScreen({ navigation, route }: VaultScreenProps<'Vau
         </>
       }
     >
-      {isDraftRestored && (
-        <Banner
-          message={t('form.draftRestored')}
-          action={{ label: t('form.discardDraft'), onPress: () => discardDraft().catch(showError) }}
-        />
-      )}
+      {isDraftRestored && <DraftNotice discardDraft={discardDraft} />}
       <FormTextField
         control={control}
         name="label"

@@ -3,13 +3,13 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../../components/Banner';
-import { Button } from '../../../components/Button';
-import { Screen } from '../../../components/Screen';
-import { Stack } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
-import type { useDraftForm } from '../../../storage/useDraftForm';
-import { ErrorBanner, useShowError } from '../../shared/errorViews';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import type { useDraftForm } from '../../storage/useDraftForm';
+import { DraftNotice } from './DraftNotice';
+import { ErrorBanner } from './errorViews';
 
 interface DraftFormScreenProps<Input extends FieldValues, Output> {
   title: string;
@@ -30,9 +30,8 @@ export function DraftFormScreen<Input extends FieldValues, Output>({
   onSaved,
   children,
 }: DraftFormScreenProps<Input, Output>) {
-  const { t } = useTranslation(['scamHelp', 'common']);
+  const { t } = useTranslation(['shared', 'common']);
   const navigation = useNavigation();
-  const showError = useShowError();
   const { errors } = useFormState({ control: draft.form.control });
   const saving = useMutation({
     async mutationFn(values: Output) {
@@ -63,15 +62,7 @@ export function DraftFormScreen<Input extends FieldValues, Output>({
         </>
       }
     >
-      {draft.isDraftRestored && (
-        <Banner
-          message={t('form.draftRestored')}
-          action={{
-            label: t('form.discardDraft'),
-            onPress: () => draft.discardDraft().catch(showError),
-          }}
-        />
-      )}
+      {draft.isDraftRestored && <DraftNotice discardDraft={draft.discardDraft} />}
       <Stack gap="lg">{children}</Stack>
     </Screen>
   );
