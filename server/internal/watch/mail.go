@@ -46,7 +46,7 @@ func newInactivityMail(user model.User, now time.Time) mail.Message {
 		Subject: subject,
 		Body: fmt.Sprintf(`You haven’t opened Hearthwatch for %d days. %s
 
-Watch checks for new data breaches as long as you open the app once every %d days. Just open it on your phone: there is nothing else to do.
+Watch checks for new data breaches as long as you open the app once every %d days. Just open it on your phone to keep Watch running.
 
 This reminder may show on your phone as “%s”. A new breach shows the same words, so check your alerts while you are there.
 `, now.Sub(user.LastOpenedAt)/clock.Day, outlook, auth.InactivityLimit/clock.Day, PushText),
@@ -78,6 +78,8 @@ func newVerificationMail(address, requester, link string) mail.Message {
 		To:      address,
 		Subject: "May Hearthwatch watch this email address?",
 		Body: fmt.Sprintf(`%s has asked Hearthwatch to watch this email address for data breaches.
+
+Hearthwatch is an app that warns people when a company has lost their details, so that they can act before a scammer does.
 
 If you agree, they will see which breaches it appears in, and what kinds of data were taken. They will not see your emails or your passwords.
 
