@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../../platform/ServicesContext';
 import { useRefreshOverview } from '../overview/useOverview';
 import { useApi } from '../session/hooks';
@@ -43,4 +43,13 @@ export function usePurchaseMutation() {
       }
     },
   });
+}
+
+/** Returns true if the store left the latest purchase since launch waiting for approval. */
+export function useIsLatestPurchasePending(): boolean {
+  const outcomes = useMutationState({
+    filters: { mutationKey: PURCHASE_MUTATION_KEY, status: 'success' },
+    select: (mutation) => mutation.state.data,
+  });
+  return outcomes.at(-1) === 'purchasePending';
 }

@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useProducts } from '../../features/plan/hooks';
+import { useIsLatestPurchasePending, useProducts } from '../../features/plan/hooks';
 import {
   findProduct,
   getSmallestTierFor,
@@ -50,6 +50,7 @@ export function PlanOffer({ title, subscription, onConfirmed }: PlanOfferProps) 
   const managedProfiles = useProfiles().filter((profile) => !isOwnProfile(profile));
   const [selectedChoice, setSelectedChoice] = useState<PlanChoice>();
   const actions = usePurchaseActions(onConfirmed);
+  const isLatestPurchasePending = useIsLatestPurchasePending();
   const { data: isUnconfirmed, isFetching, refetch } = useHasUnconfirmedPurchase();
 
   if (isUnconfirmed) {
@@ -89,6 +90,15 @@ export function PlanOffer({ title, subscription, onConfirmed }: PlanOfferProps) 
         )
       }
     >
+      {/* The store never reports a declined approval, so the offer stays available. */}
+      {isLatestPurchasePending && !current && (
+        <Banner
+          tone="warning"
+          icon="hourglass-outline"
+          title={t('outcomes.purchasePending.title')}
+          message={t('outcomes.purchasePending.message', { store: t(`stores.${billing.store}`) })}
+        />
+      )}
       {!subscription && <OfferHero />}
       {subscription?.status === 'expired' && <ExpiryNotice subscription={subscription} />}
       {isMember && subscription.status !== 'expired' && (

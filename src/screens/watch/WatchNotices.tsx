@@ -12,12 +12,18 @@ import { useShowError } from '../shared/errorViews';
 import { useWatchSummary } from './WatchStatusRow';
 
 /** Tells the user that Watch has stopped, has resumed, or cannot notify them. */
-export function WatchNotices() {
+export function WatchNotices({ hasPlanLink = true }: { hasPlanLink?: boolean }) {
   const overview = useOverview().data;
   const isActive = useWatchSummary()?.state === 'active';
   return (
     <>
-      {overview?.watchLoss && <LossNotice loss={overview.watchLoss} profiles={overview.profiles} />}
+      {overview?.watchLoss && (
+        <LossNotice
+          loss={overview.watchLoss}
+          profiles={overview.profiles}
+          hasPlanLink={hasPlanLink}
+        />
+      )}
       {isActive && <ResumeNotice />}
       {isActive && <PermissionNotice />}
     </>
@@ -27,9 +33,10 @@ export function WatchNotices() {
 interface LossNoticeProps {
   loss: Schemas['WatchLoss'];
   profiles: Schemas['Profile'][];
+  hasPlanLink: boolean;
 }
 
-function LossNotice({ loss: { reason, profileIds }, profiles }: LossNoticeProps) {
+function LossNotice({ loss: { reason, profileIds }, profiles, hasPlanLink }: LossNoticeProps) {
   const { t } = useTranslation('watch');
   const navigation = useNavigation();
   const showError = useShowError();
@@ -44,11 +51,15 @@ function LossNotice({ loss: { reason, profileIds }, profiles }: LossNoticeProps)
       tone="warning"
       title={t('notice.lossTitle', { names })}
       message={t(`notice.loss.${cause}`)}
-      action={{
-        label: t('screen.seePlans'),
-        arrow: 'chevron',
-        onPress: () => navigation.navigate('Plan'),
-      }}
+      action={
+        hasPlanLink
+          ? {
+              label: t('screen.seePlans'),
+              arrow: 'chevron',
+              onPress: () => navigation.navigate('Plan'),
+            }
+          : undefined
+      }
       onDismiss={() => dismissal.mutate(undefined, { onError: showError })}
     />
   );

@@ -59,7 +59,7 @@ export function WatchScreen() {
         <NextStepButton summary={summary} />
       </HeroCard>
       {overview && <SavedCopyNotice />}
-      <WatchNotices />
+      <WatchNotices hasPlanLink={hasActivePlan(overview)} />
       {profiles.length > 0 && (
         <Section title={t('screen.people')}>
           {profiles.map((profile) => (

@@ -113,6 +113,18 @@ describe('purchase', () => {
     expect(await app.findByText(/^Renews on/)).toBeOnTheScreen();
   });
 
+  test('still says that a payment is pending after leaving the screen', async () => {
+    const { app } = await openPlanAsNewUser();
+    app.phone.billing.setNextPurchaseOutcome('pending');
+    await app.press('Subscribe');
+    await app.findByText('Waiting for your payment');
+
+    await app.press('Back');
+    await app.press('Plan');
+
+    expect(await app.findByText('Waiting for your payment')).toBeOnTheScreen();
+  });
+
   test('takes no payment while the server is unreachable', async () => {
     const { app } = await openPlanAsNewUser();
     await app.findByRole('button', { name: /^Subscribe/ });

@@ -53,8 +53,3 @@ export function parseHost(typedHost: string): Host {
     isHostedSite: owner.isPrivate === true && owner.domain !== null,
   };
 }
-
-/** Whether `hostName` is `domain` or one of its subdomains. */
-export function isWithinDomain(hostName: string, domain: string): boolean {
-  return hostName === domain || hostName.endsWith(`.${domain}`);
-}

@@ -1,4 +1,13 @@
-import { findHost, findRegistrableDomain } from './findRegistrableDomain';
+import { normalizeText } from '../text/normalizeText';
+import { findAddresses } from './findAddresses';
+
+function findHost(input) {
+  return findAddresses(normalizeText(input).text)[0]?.host;
+}
+
+function findRegistrableDomain(input) {
+  return findHost(input)?.registrableDomain ?? null;
+}
 
 test.each([
   ['a bare domain', 'acme.co.uk', 'acme.co.uk'],
