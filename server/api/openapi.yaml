@@ -377,7 +377,7 @@ paths:
       description: Verifies the address, if the link is under 7 days old.
       security: []
       responses:
-        '200': { $ref: '#/components/responses/Page' }
+        '303': { $ref: '#/components/responses/PageRedirect' }
         '404': { $ref: '#/components/responses/Page' }
         default: { $ref: '#/components/responses/Problem' }
 
@@ -390,7 +390,7 @@ paths:
       description: Stops Watch for the address. The link does not expire for this purpose.
       security: []
       responses:
-        '200': { $ref: '#/components/responses/Page' }
+        '303': { $ref: '#/components/responses/PageRedirect' }
         '404': { $ref: '#/components/responses/Page' }
         default: { $ref: '#/components/responses/Problem' }
 
@@ -714,6 +714,12 @@ components:
       content:
         application/problem+json:
           schema: { $ref: '#/components/schemas/Problem' }
+    PageRedirect:
+      description: Back to the address owner's page, so that reloading or reopening it repeats nothing
+      headers:
+        Location:
+          required: true
+          schema: { type: string }
     Page:
       description: A web page.
       content:

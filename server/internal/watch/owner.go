@@ -48,6 +48,14 @@ func (p ownerPage) IsKnown() bool {
 	return p.ID != uuid.Nil
 }
 
+func (p ownerPage) render() (io.Reader, error) {
+	var html bytes.Buffer
+	if err := ownerPageTemplate.Execute(&html, p); err != nil {
+		return nil, fmt.Errorf("render address owner page: %w", err)
+	}
+	return &html, nil
+}
+
 // SendEmailVerification mails an address's owner the link to their page. The mail names the user by their
 // sign-in address, which is proved, and not by a name that they could make up.
 func (s *Service) SendEmailVerification(ctx context.Context, request api.SendEmailVerificationRequestObject) (api.SendEmailVerificationResponseObject, error) {
@@ -80,8 +88,12 @@ func (s *Service) SendEmailVerification(ctx context.Context, request api.SendEma
 
 // GetAddressOwnerPage changes nothing, because mail scanners open links.
 func (s *Service) GetAddressOwnerPage(ctx context.Context, request api.GetAddressOwnerPageRequestObject) (api.GetAddressOwnerPageResponseObject, error) {
-	body, isKnown, err := s.renderOwnerPage(ctx, request.Token)
-	if !isKnown {
+	page, err := s.findOwnerPage(ctx, request.Token)
+	if err != nil {
+		return nil, err
+	}
+	body, err := page.render()
+	if !page.IsKnown() {
 		return api.GetAddressOwnerPage404TextHTMLResponse{Body: body}, err
 	}
 	return api.GetAddressOwnerPage200TextHTMLResponse{PageTextHTMLResponse: api.PageTextHTMLResponse{Body: body}}, err
@@ -96,11 +108,11 @@ func (s *Service) ConfirmAddress(ctx context.Context, request api.ConfirmAddress
 	if err != nil {
 		return nil, err
 	}
-	body, isKnown, err := s.renderOwnerPage(ctx, request.Token)
-	if !isKnown {
-		return api.ConfirmAddress404TextHTMLResponse{Body: body}, err
+	if !page.IsKnown() {
+		body, err := page.render()
+		return api.ConfirmAddress404TextHTMLResponse{PageTextHTMLResponse: api.PageTextHTMLResponse{Body: body}}, err
 	}
-	return api.ConfirmAddress200TextHTMLResponse{PageTextHTMLResponse: api.PageTextHTMLResponse{Body: body}}, err
+	return api.ConfirmAddress303Response{Headers: api.PageRedirectResponseHeaders{Location: s.getOwnerURL(request.Token)}}, nil
 }
 
 // StopWatchingAddress refuses or ends Watch for the link's email.
@@ -113,23 +125,11 @@ func (s *Service) StopWatchingAddress(ctx context.Context, request api.StopWatch
 	if err != nil {
 		return nil, fmt.Errorf("stop watching email %s: %w", page.ID, err)
 	}
-	body, isKnown, err := s.renderOwnerPage(ctx, request.Token)
-	if !isKnown {
-		return api.StopWatchingAddress404TextHTMLResponse{Body: body}, err
+	if !page.IsKnown() {
+		body, err := page.render()
+		return api.StopWatchingAddress404TextHTMLResponse{PageTextHTMLResponse: api.PageTextHTMLResponse{Body: body}}, err
 	}
-	return api.StopWatchingAddress200TextHTMLResponse{PageTextHTMLResponse: api.PageTextHTMLResponse{Body: body}}, err
-}
-
-func (s *Service) renderOwnerPage(ctx context.Context, token string) (body io.Reader, isKnown bool, err error) {
-	page, err := s.findOwnerPage(ctx, token)
-	if err != nil {
-		return nil, false, err
-	}
-	var html bytes.Buffer
-	if err := ownerPageTemplate.Execute(&html, page); err != nil {
-		return nil, false, fmt.Errorf("render address owner page: %w", err)
-	}
-	return &html, page.IsKnown(), nil
+	return api.StopWatchingAddress303Response{Headers: api.PageRedirectResponseHeaders{Location: s.getOwnerURL(request.Token)}}, nil
 }
 
 // findOwnerPage returns the zero page, and no error, for a link that names no email.

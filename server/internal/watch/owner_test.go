@@ -11,6 +11,7 @@ import (
 	"hearthwatch/server/internal/api"
 	"hearthwatch/server/internal/clock"
 	"hearthwatch/server/internal/watch"
+	"hearthwatch/server/test/fixture"
 	"hearthwatch/server/test/testserver"
 )
 
@@ -40,8 +41,13 @@ func (f ownerFixture) openPage() *testserver.Response {
 	return f.NewClient().Send(http.MethodGet, f.path, nil)
 }
 
+// pressButton submits a form, and follows its redirect as a browser does.
 func (f ownerFixture) pressButton(action string) *testserver.Response {
-	return f.NewClient().Send(http.MethodPost, f.path+"/"+action, nil)
+	response := f.NewClient().Send(http.MethodPost, f.path+"/"+action, nil)
+	if response.Status == http.StatusSeeOther {
+		return f.openPage()
+	}
+	return response
 }
 
 func (f ownerFixture) isWatched() bool {
@@ -77,6 +83,18 @@ func TestConfirmingStartsWatch(t *testing.T) {
 
 	require.Contains(t, f.pressButton("confirm").Body, "You have agreed to Watch")
 	require.True(t, f.isWatched())
+}
+
+func TestFormsRedirectToThePage(t *testing.T) {
+	t.Parallel()
+	f := newOwnerFixture(t)
+
+	for _, action := range []string{"confirm", "stop"} {
+		response := f.NewClient().Send(http.MethodPost, f.path+"/"+action, nil)
+
+		require.Equal(t, http.StatusSeeOther, response.Status)
+		require.Equal(t, fixture.PublicURL+f.path, response.Header.Get("Location"))
+	}
 }
 
 func TestLinkCannotConfirmAfterSevenDays(t *testing.T) {
