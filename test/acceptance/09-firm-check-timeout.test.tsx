@@ -1,5 +1,5 @@
 import { createPhone, renderApp, type RunningApp } from '../support/renderApp';
-import { renderSignedInApp, setUpServer } from '../support/setUpServer';
+import { completeSignIn, renderSignedInApp, setUpServer } from '../support/setUpServer';
 
 const SOURCE_TITLES = {
   fcaRegister: 'FCA register',
@@ -110,10 +110,7 @@ test('checks a message’s website once the user has signed in, without opening 
   await app.press('Check this website');
 
   await app.press('Sign in');
-  await app.fill('Email address', email);
-  await app.press('Email me a code');
-  await app.findByLabelText('Six-digit code');
-  await app.fill('Six-digit code', await getServer().console.getLatestCode(email));
+  await completeSignIn(app, getServer(), email);
 
   expect(await findVerdict(app, 'Warning signs')).toBeOnTheScreen();
   expect(app.phone.links.openedUrls).toEqual([]);

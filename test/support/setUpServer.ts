@@ -20,3 +20,15 @@ export async function renderSignedInApp(
   await storeSession(phone, account);
   return renderApp(phone);
 }
+
+/** Signs in as `email` from a screen that shows the sign-in form. */
+export async function completeSignIn(
+  app: RunningApp,
+  server: TestServer,
+  email: string,
+): Promise<void> {
+  await app.fill('Email address', email);
+  await app.press('Email me a code');
+  await app.findByLabelText('Six-digit code');
+  await app.fill('Six-digit code', await server.console.getLatestCode(email));
+}

@@ -11,7 +11,7 @@ import {
 } from '../../support/household';
 import { interceptReplies } from '../../support/interceptReplies';
 import { createPhone, renderApp } from '../../support/renderApp';
-import { setUpServer } from '../../support/setUpServer';
+import { completeSignIn, setUpServer } from '../../support/setUpServer';
 
 const getServer = setUpServer();
 
@@ -35,10 +35,7 @@ test('an invite link leads a fresh install through sign-in into the household', 
   const app = await renderApp(phone, { showsWelcome: true });
 
   await app.press('Continue');
-  await app.fill('Email address', 'fresh@example.com');
-  await app.press('Email me a code');
-  await app.findByLabelText('Six-digit code');
-  await app.fill('Six-digit code', await getServer().console.getLatestCode('fresh@example.com'));
+  await completeSignIn(app, getServer(), 'fresh@example.com');
   await app.fill('Your name', 'Robin');
   await app.press('Yes, 18 or over', 'radio');
   await app.press('Join household');

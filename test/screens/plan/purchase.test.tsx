@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { act, waitFor } from '@testing-library/react-native';
 import { addManagedProfile, buyPlan, fetchSubscription } from '../../fixtures/plan';
 import { createPhone, renderApp, storeSession, type Phone } from '../../support/renderApp';
-import { renderSignedInApp, setUpServer } from '../../support/setUpServer';
+import { completeSignIn, renderSignedInApp, setUpServer } from '../../support/setUpServer';
 
 const getServer = setUpServer();
 
@@ -154,10 +154,7 @@ describe('purchase', () => {
     await app.press('Plan');
     await app.press('Subscribe');
 
-    await app.fill('Email address', email);
-    await app.press('Email me a code');
-    await app.findByLabelText('Six-digit code');
-    await app.fill('Six-digit code', await getServer().console.getLatestCode(email));
+    await completeSignIn(app, getServer(), email);
 
     expect(await app.findByText('Waiting for your payment')).toBeOnTheScreen();
   });

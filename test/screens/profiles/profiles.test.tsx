@@ -14,7 +14,7 @@ import {
   type Phone,
   type RunningApp,
 } from '../../support/renderApp';
-import { renderSignedInApp, setUpServer } from '../../support/setUpServer';
+import { completeSignIn, renderSignedInApp, setUpServer } from '../../support/setUpServer';
 
 const getServer = setUpServer();
 
@@ -103,10 +103,7 @@ describe('without an account', () => {
     await submitEmail(app, 'added@example.com');
 
     await app.findByRole('button', { name: 'Email me a code' });
-    await app.fill('Email address', 'resume@example.com');
-    await app.press('Email me a code');
-    await app.findByLabelText(/code$/i);
-    await app.fill(/code$/i, await getServer().console.getLatestCode('resume@example.com'));
+    await completeSignIn(app, getServer(), 'resume@example.com');
 
     expect(await app.findByText('added@example.com')).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { RECOVERY_KEY } from '../../fixtures/backupPhone';
 import { createPhone, renderApp } from '../../support/renderApp';
-import { setUpServer } from '../../support/setUpServer';
+import { completeSignIn, setUpServer } from '../../support/setUpServer';
 
 const getServer = setUpServer();
 
@@ -16,10 +16,7 @@ test('a new phone restores a version 1 backup, signs in and keeps its household 
   await app.press('Restore');
 
   await app.press('Sign in');
-  await app.fill('Email address', 'moved@example.com');
-  await app.press('Email me a code');
-  await app.findByLabelText('Six-digit code');
-  await app.fill('Six-digit code', await getServer().console.getLatestCode('moved@example.com'));
+  await completeSignIn(app, getServer(), 'moved@example.com');
   await app.press('Go to Home');
 
   expect(await app.findByText(/^Good \w+, Sam$/)).toBeOnTheScreen();
