@@ -28,6 +28,7 @@ function reportFailure(message: string): void {
   process.exitCode = 1;
 }
 
+// With source maps, Hermes leaves debug tables out of the bytecode, as in an Android release build.
 execFileSync('npx', ['expo', 'export', '-p', 'ios', '-p', 'android', '--source-maps'], {
   env: { EXPO_PUBLIC_API_URL: 'https://api.example.com', ...process.env, EXPO_OFFLINE: '1' },
   stdio: ['ignore', 'ignore', 'inherit'],

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import type { Schemas } from '../../api/types';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useDialog } from '../../components/DialogProvider';
 import { EmptyState } from '../../components/EmptyState';
+import { QrCode } from '../../components/QrCode';
 import { Screen } from '../../components/Screen';
 import { SkeletonRows } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
@@ -121,7 +121,7 @@ function OpenInvite({ invite, code, reconnectedName }: OpenInviteProps) {
           {t('instruction')}
         </Text>
         <View accessible role="img" aria-label={t('qrLabel')} style={styles.qrCode}>
-          <QRCode value={link} size={160} color={themes.light.colors.text} />
+          <QrCode value={link} size={160} color={themes.light.colors.text} />
         </View>
         <Text selectable variant="title" align="center" style={styles.code}>
           {codeText}
