@@ -12,6 +12,7 @@ import (
 	"hearthwatch/server/internal/household"
 	"hearthwatch/server/internal/model"
 	"hearthwatch/server/internal/overview"
+	"hearthwatch/server/internal/profile"
 	"hearthwatch/server/internal/subscription"
 )
 
@@ -22,14 +23,15 @@ func (s *Service) ExportAccount(ctx context.Context, _ api.ExportAccountRequestO
 	if err != nil {
 		return nil, err
 	}
-	alerts, err := breach.ListAlerts(db, user.ID)
+	profiles, err := profile.List(db, user.ID, userOverview.Subscription)
 	if err != nil {
 		return nil, err
 	}
+	_, deletedAlerts := breach.SplitAlerts(profiles)
 	export := api.AccountExport{
 		ExportedAt:     now,
 		Overview:       userOverview,
-		DeletedAlerts:  alerts.Deleted,
+		DeletedAlerts:  deletedAlerts,
 		FreeCheckDates: []time.Time{},
 		Sessions:       []api.ExportedSession{},
 	}

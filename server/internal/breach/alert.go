@@ -12,6 +12,7 @@ import (
 	"hearthwatch/server/internal/auth"
 	"hearthwatch/server/internal/model"
 	"hearthwatch/server/internal/problem"
+	"hearthwatch/server/internal/profile"
 )
 
 // StoreResult marks emailID as checked, and creates an alert for each breach that it has never had one for.
@@ -75,37 +76,25 @@ func updateAlerts(db *gorm.DB, userID uuid.UUID, alertIDs []uuid.UUID, column st
 	return nil
 }
 
-// AlertList is every alert of a user, newest first.
-type AlertList struct {
-	Visible []api.Alert
-	Deleted []api.Alert
-	// CountByEmail includes deleted alerts.
-	CountByEmail map[uuid.UUID]int
-}
-
-// ListAlerts returns userID's alerts in one query.
-func ListAlerts(db *gorm.DB, userID uuid.UUID) (AlertList, error) {
-	var rows []struct {
-		api.Alert
-		IsDeleted bool
-	}
-	err := db.Raw(`
-		SELECT alerts.id, email_id, profile_id, breach_name, state, alerts.created_at, deleted_at IS NOT NULL AS is_deleted
-		FROM watched_emails emails JOIN alerts ON alerts.email_id = emails.id
-		WHERE emails.user_id = ?
-		ORDER BY alerts.created_at DESC, breach_name`, userID).Find(&rows).Error
-	if err != nil {
-		return AlertList{}, fmt.Errorf("list alerts of user %s: %w", userID, err)
-	}
-
-	list := AlertList{Visible: []api.Alert{}, Deleted: []api.Alert{}, CountByEmail: map[uuid.UUID]int{}}
-	for _, row := range rows {
-		list.CountByEmail[row.EmailID]++
-		if row.IsDeleted {
-			list.Deleted = append(list.Deleted, row.Alert)
-		} else {
-			list.Visible = append(list.Visible, row.Alert)
+// SplitAlerts returns the API's view of the alerts of profiles, in no order.
+func SplitAlerts(profiles []profile.Details) (visible, deleted []api.Alert) {
+	visible, deleted = []api.Alert{}, []api.Alert{}
+	for _, details := range profiles {
+		for _, stored := range details.Alerts {
+			alert := api.Alert{
+				ID:         stored.ID,
+				ProfileID:  details.ID,
+				EmailID:    stored.EmailID,
+				BreachName: stored.BreachName,
+				State:      stored.State,
+				CreatedAt:  stored.CreatedAt,
+			}
+			if stored.DeletedAt == nil {
+				visible = append(visible, alert)
+			} else {
+				deleted = append(deleted, alert)
+			}
 		}
 	}
-	return list, nil
+	return visible, deleted
 }

@@ -45,7 +45,7 @@ func Read(db *gorm.DB, user model.User, now time.Time) (api.Overview, error) {
 	return read(db, &breach.Cache{}, user, now)
 }
 
-// read makes three queries, however much user has, and a fourth for breaches that cache lacks.
+// read makes two queries, however much user has, and a third for breaches that cache lacks.
 func read(db *gorm.DB, cache *breach.Cache, user model.User, now time.Time) (api.Overview, error) {
 	plan, householdKey, err := subscription.GetSummaryAndKey(db, user.ID, now)
 	if err != nil {
@@ -55,18 +55,18 @@ func read(db *gorm.DB, cache *breach.Cache, user model.User, now time.Time) (api
 	if err != nil {
 		return api.Overview{}, err
 	}
-	// Alerts are read after emails, so a check that commits in between never looks like "nothing found".
-	alerts, err := breach.ListAlerts(db, user.ID)
-	if err != nil {
-		return api.Overview{}, err
-	}
-	breaches, err := cache.GetBreaches(db, alerts.Visible, now)
+	alerts, _ := breach.SplitAlerts(profiles)
+	breaches, err := cache.GetBreaches(db, alerts, now)
 	if err != nil {
 		return api.Overview{}, err
 	}
 	// The alerts of one check have the same time, so their breaches' dates decide the order.
-	slices.SortStableFunc(alerts.Visible, func(a, b api.Alert) int {
-		return cmp.Or(b.CreatedAt.Compare(a.CreatedAt), breaches[b.BreachName].AddedDate.Compare(breaches[a.BreachName].AddedDate))
+	slices.SortStableFunc(alerts, func(a, b api.Alert) int {
+		return cmp.Or(
+			b.CreatedAt.Compare(a.CreatedAt),
+			breaches[b.BreachName].AddedDate.Compare(breaches[a.BreachName].AddedDate),
+			cmp.Compare(a.BreachName, b.BreachName),
+		)
 	})
 
 	overview := api.Overview{
@@ -77,22 +77,19 @@ func read(db *gorm.DB, cache *breach.Cache, user model.User, now time.Time) (api
 		Profiles:     make([]api.Profile, len(profiles)),
 		Watch:        watch.GetUserStatus(user, plan, profiles, now),
 		WatchLoss:    watch.GetLoss(profiles),
-		Alerts:       alerts.Visible,
+		Alerts:       alerts,
 		Breaches:     make([]api.Breach, 0, len(breaches)),
 	}
 	for _, name := range slices.Sorted(maps.Keys(breaches)) {
 		overview.Breaches = append(overview.Breaches, breaches[name])
 	}
 	for index, details := range profiles {
-		overview.Profiles[index] = toAPIProfile(details, watch.GetProfileStatus(user, details, now), alerts)
+		overview.Profiles[index] = toAPIProfile(details, watch.GetProfileStatus(user, details, now))
 	}
 	return overview, nil
 }
 
-func toAPIProfile(details profile.Details, status api.WatchStatus, alerts breach.AlertList) api.Profile {
-	for index, email := range details.Emails {
-		details.Emails[index].BreachCount = alerts.CountByEmail[email.ID]
-	}
+func toAPIProfile(details profile.Details, status api.WatchStatus) api.Profile {
 	return api.Profile{
 		ID:                  details.ID,
 		DisplayName:         details.DisplayName,

@@ -12,11 +12,13 @@ import (
 	"hearthwatch/server/internal/subscription"
 )
 
-// Details is a profile with its coverage and emails. The emails have no BreachCount.
+// Details is a profile with its coverage, emails and alerts.
 type Details struct {
 	model.Profile
 	Coverage subscription.Coverage
 	Emails   []api.Email
+	// Alerts includes deleted ones, in no order.
+	Alerts []model.Alert
 }
 
 // detailsRow is one email with its profile. EmailID is nil for a profile without emails.
@@ -29,15 +31,21 @@ type detailsRow struct {
 	StoppedAt          *time.Time
 	LastCheckedAt      *time.Time
 	FreeCheckUsed      bool
+	Alerts             []model.Alert `gorm:"serializer:json"`
 }
 
 // List returns userID's profiles in one query: their own first, and then the oldest first.
+// One snapshot holds the emails and their alerts, so a check that commits meanwhile never looks like "nothing found".
 // plan is subscription.GetSummary's result for userID.
 func List(db *gorm.DB, userID uuid.UUID, plan *api.Subscription) ([]Details, error) {
 	var rows []detailsRow
 	err := db.Raw(`
 		SELECT profiles.*, emails.id AS email_id, emails.address, emails.verified,
-			emails.verification_sent_at, emails.stopped_at, emails.last_checked_at, emails.free_check_used
+			emails.verification_sent_at, emails.stopped_at, emails.last_checked_at, emails.free_check_used,
+			(SELECT json_agg(alert) FROM (
+				SELECT id, email_id AS "EmailID", breach_name AS "BreachName", state, created_at AS "CreatedAt", deleted_at AS "DeletedAt"
+				FROM alerts WHERE email_id = emails.id
+			) alert) AS alerts
 		FROM profiles
 		LEFT JOIN watched_emails emails ON emails.profile_id = profiles.id
 		WHERE profiles.user_id = ?
@@ -53,7 +61,9 @@ func List(db *gorm.DB, userID uuid.UUID, plan *api.Subscription) ([]Details, err
 		}
 		if row.EmailID != nil {
 			profile := &profiles[len(profiles)-1]
+			profile.Alerts = append(profile.Alerts, row.Alerts...)
 			profile.Emails = append(profile.Emails, api.Email{
+				BreachCount:        len(row.Alerts),
 				ID:                 *row.EmailID,
 				Address:            row.Address,
 				Verified:           row.Verified,
