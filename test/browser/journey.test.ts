@@ -83,7 +83,7 @@ test('a new user signs in, adds an email and reads its breaches', async (context
 
   await app.fill('Email address', 'Sam@Example.com');
   await app.press('Email me a code');
-  await app.waitForText('Six-digit code');
+  await app.waitForText('Check your email');
   await app.fill(
     'Six-digit code',
     await new DevConsole(urls.console).getLatestCode('sam@example.com'),
